@@ -1,0 +1,29 @@
+// Formatters use the phone's locale and are created once, because construction is slow on Hermes.
+const integerFormat = new Intl.NumberFormat(undefined, { maximumFractionDigits: 0 });
+const dateTimeFormat = new Intl.DateTimeFormat(undefined, {
+  day: "numeric",
+  month: "short",
+  year: "numeric",
+  hour: "numeric",
+  minute: "2-digit",
+});
+
+export function formatInteger(value: number): string {
+  return integerFormat.format(value);
+}
+
+/** Returns "1 port" or "2 ports". `noun` must have a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${formatInteger(count)} ${noun}${count === 1 ? "" : "s"}`;
+}
+
+/** Returns "A", "A and B" or "A, B and C". */
+export function formatList(items: readonly string[]): string {
+  if (items.length <= 1) return items.join("");
+  return `${items.slice(0, -1).join(", ")} and ${items.at(-1)}`;
+}
+
+/** Formats a UTC `timestamp` in the phone's time zone. */
+export function formatDateTime(timestamp: string): string {
+  return dateTimeFormat.format(new Date(timestamp));
+}

@@ -1,0 +1,47 @@
+import { z } from "zod";
+import { formatInteger } from "./format";
+
+// SQLite on iOS truncates text at U+0000, and UTF-8 cannot encode an unpaired surrogate.
+const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
+
+// One instance for the app: `localeCompare` on Hermes builds a collator on every call.
+const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: "base" });
+
+export function sanitizeText(text: string): string {
+  return text.replace(UNSTORABLE_CHARACTERS, "").trim();
+}
+
+/** Counts code points, so that a character outside the BMP counts once. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .overwrite(sanitizeText)
+    .refine(
+      (text) => text.length <= maxLength || countCharacters(text) <= maxLength,
+      `Use at most ${formatInteger(maxLength)} characters`,
+    );
+}
+
+export function createNameSchema(maxLength: number): z.ZodString {
+  return createTextSchema(maxLength).min(1, "Enter a name");
+}
+
+/** Returns the form in which names are compared for uniqueness. Accents stay significant. */
+export function normalizeName(name: string): string {
+  return name.trim().normalize("NFKC").toLowerCase();
+}
+
+/** Orders names naturally: "Box 1", "box 2", "Box 10". */
+export function compareNames(first: string, second: string): number {
+  return first === second ? 0 : collator.compare(first, second);
+}
+
+/** Orders ids and UTC timestamps, which need no collation. */
+export function compareCodeUnits(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}

@@ -1,0 +1,270 @@
+import fc from "fast-check";
+import { StorageError } from "@/data/storageError";
+import { migrateDatabase } from "@/storage/migrations";
+import { openSqliteRepository } from "@/storage/sqliteRepository";
+import { generateCatalogue } from "../../dev/samples/generatedCatalogue";
+import {
+  buildCable,
+  buildCatalogue,
+  buildConnector,
+  buildDevice,
+  buildLinkedSnapshot,
+  buildLocation,
+  buildSnapshot,
+} from "../support/builders";
+import { createFakeRepository, findDanglingReferences } from "../support/fakeRepository";
+import { openSqlJsDatabase, openSqlJsRepository } from "../support/sqlJsDatabase";
+
+const { snapshot, room, drawer, connector, cable, device } = buildLinkedSnapshot();
+
+const editedDevice = buildDevice(["dvi", "vga"], { id: device.id, name: "Dock" });
+
+/** Returns the schema and the rows of every table. */
+async function dumpDatabase(database) {
+  const schema = await database.query("SELECT type, name, sql FROM sqlite_schema");
+  const tableNames = schema.filter(({ type }) => type === "table").map(({ name }) => name);
+  const tables = await Promise.all(
+    tableNames.map((name) => database.query(`SELECT * FROM ${name}`)),
+  );
+  return { schema, tables, version: await database.query("PRAGMA user_version") };
+}
+
+/** Makes the statement at `failingIndex`, counted from now, throw. Returns the statement spy. */
+function failStatement(database, failingIndex) {
+  const { execute } = database;
+  let statementIndex = 0;
+  return jest.spyOn(database, "execute").mockImplementation(async (...args) => {
+    if (statementIndex++ === failingIndex) throw new Error("disk I/O error");
+    return execute(...args);
+  });
+}
+
+async function openLinkedRepository() {
+  const target = await openSqlJsRepository();
+  await target.repository.importAll(snapshot);
+  return target;
+}
+
+describe.each([
+  [
+    "saving a device with ports",
+    openLinkedRepository,
+    ({ repository }) => repository.devices.save(editedDevice),
+  ],
+  [
+    "deleting a device",
+    openLinkedRepository,
+    ({ repository }) => repository.devices.delete(device.id),
+  ],
+  [
+    "deleting a container",
+    openLinkedRepository,
+    ({ repository }) => repository.locations.delete(drawer.id),
+  ],
+  [
+    "deleting a room",
+    openLinkedRepository,
+    ({ repository }) => repository.locations.delete(room.id),
+  ],
+  [
+    "renaming a connector",
+    openLinkedRepository,
+    ({ repository }) =>
+      repository.connectors.save({ ...connector, label: "Clip" }, [
+        { ...cable, name: "Clip lead" },
+      ]),
+  ],
+  [
+    "importing",
+    openLinkedRepository,
+    ({ repository }) => repository.importAll(generateCatalogue(250)),
+  ],
+  ["erasing", openLinkedRepository, ({ repository }) => repository.eraseAll()],
+  [
+    "migrating",
+    async () => ({ database: await openSqlJsDatabase() }),
+    ({ database }) => migrateDatabase(database),
+  ],
+])("when any one statement of %s fails", (_name, openTarget, runWrite) => {
+  /** Runs the write once per statement, failing that statement, and returns each outcome. */
+  async function failEachStatement() {
+    const referenceTarget = await openTarget();
+    const statementSpy = failStatement(referenceTarget.database, -1);
+    await runWrite(referenceTarget);
+    const completedDump = await dumpDatabase(referenceTarget.database);
+
+    const outcomes = [];
+    for (const failingIndex of statementSpy.mock.calls.keys()) {
+      const target = await openTarget();
+      const initialDump = await dumpDatabase(target.database);
+      failStatement(target.database, failingIndex);
+      await expect(runWrite(target)).rejects.toThrow("disk I/O error");
+      outcomes.push({ target, initialDump, completedDump });
+    }
+    expect(outcomes.length).toBeGreaterThanOrEqual(3);
+    return outcomes;
+  }
+
+  it("the database is exactly as before", async () => {
+    for (const { target, initialDump } of await failEachStatement()) {
+      expect(await dumpDatabase(target.database)).toEqual(initialDump);
+    }
+  });
+
+  it("the next write succeeds", async () => {
+    for (const { target, completedDump } of await failEachStatement()) {
+      await runWrite(target);
+
+      expect(await dumpDatabase(target.database)).toEqual(completedDump);
+    }
+  });
+});
+
+describe("on a full disk", () => {
+  async function importUntilFull() {
+    const { database, repository } = await openLinkedRepository();
+    await database.execute("PRAGMA max_page_count = 1");
+    const error = await repository.importAll(generateCatalogue(500)).catch((reason) => reason);
+    return { repository, error };
+  }
+
+  it("a write rejects with a StorageError that holds the real cause", async () => {
+    const { error } = await importUntilFull();
+
+    expect(error).toBeInstanceOf(StorageError);
+    expect(error).toMatchObject({
+      code: "disk-full",
+      cause: { message: "database or disk is full" },
+    });
+  });
+
+  it("the catalogue stays whole", async () => {
+    const { repository } = await importUntilFull();
+
+    expect(buildCatalogue(await repository.exportAll())).toEqual(buildCatalogue(snapshot));
+  });
+});
+
+it("lands the overlapping writes around one that fails", async () => {
+  const { repository } = await openSqlJsRepository();
+
+  const results = await Promise.allSettled([
+    repository.cables.save(buildCable()),
+    repository.cables.save(buildCable({ locationId: "missing" })),
+    repository.devices.save(buildDevice(["hdmi"])),
+    repository.settings.save({ unit: "imperial" }),
+  ]);
+
+  expect(results.map(({ status }) => status)).toEqual([
+    "fulfilled",
+    "rejected",
+    "fulfilled",
+    "fulfilled",
+  ]);
+  expect(await repository.exportAll()).toMatchObject({
+    cables: [{}],
+    devices: [{}],
+    settings: { unit: "imperial" },
+  });
+});
+
+it("leaves the fake and SQLite identical, with no dangling reference, after any operations", async () => {
+  const id = fc.constantFrom("1", "2", "3");
+  const optionalId = fc.option(id, { freq: 2 });
+  const customKey = id.map((value) => `custom-${value}`);
+  const connectorKey = fc.oneof(fc.constantFrom("usb-c", "hdmi"), customKey);
+  const createSave = (table, recordArbitrary) =>
+    recordArbitrary.map((record) => (repository) => repository[table].save(record));
+  const createDelete = (table, keyArbitrary) =>
+    keyArbitrary.map((key) => (repository) => repository[table].delete(key));
+  const operation = fc.oneof(
+    createSave(
+      "cables",
+      fc.record({ id, endA: connectorKey, locationId: optionalId }).map(buildCable),
+    ),
+    createSave("connectors", fc.record({ key: customKey }).map(buildConnector)),
+    createSave(
+      "devices",
+      fc
+        .tuple(fc.uniqueArray(connectorKey), id)
+        .map(([keys, deviceId]) => buildDevice(keys, { id: deviceId })),
+    ),
+    createSave("locations", fc.record({ id, parentId: optionalId }).map(buildLocation)),
+    createSave("settings", fc.constantFrom({ unit: "imperial" }, { listSort: "name" })),
+    createDelete("cables", id),
+    createDelete("connectors", customKey),
+    createDelete("devices", id),
+    createDelete("locations", id),
+    fc.constantFrom(
+      (repository) => repository.eraseAll(),
+      (repository) => repository.importAll(snapshot),
+    ),
+  );
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(operation, { minLength: 40 }), async (operations) => {
+      const repositories = [createFakeRepository(), (await openSqlJsRepository()).repository];
+      for (const runOperation of operations) {
+        const [fakeOutcome, sqliteOutcome] = await Promise.all(
+          repositories.map(async (repository) => ({
+            errorCode: await runOperation(repository).catch((error) => error.code),
+            catalogue: buildCatalogue(await repository.exportAll()),
+          })),
+        );
+        expect(sqliteOutcome).toEqual(fakeOutcome);
+        expect(findDanglingReferences(sqliteOutcome.catalogue)).toEqual([]);
+      }
+    }),
+    { numRuns: 30 },
+  );
+});
+
+it("reads no rows for a write to one cable", async () => {
+  const { database, repository } = await openLinkedRepository();
+  const querySpy = jest.spyOn(database, "query");
+
+  await repository.cables.save({ ...cable, favourite: true });
+
+  expect(querySpy).not.toHaveBeenCalled();
+});
+
+it("closes the connection after a failed open", async () => {
+  const database = await openSqlJsDatabase(Buffer.from("not a database ".repeat(100)));
+  const closeSpy = jest.spyOn(database, "close");
+
+  await expect(openSqliteRepository(async () => database)).rejects.toMatchObject({
+    code: "corrupt",
+  });
+
+  expect(closeSpy).toHaveBeenCalledTimes(1);
+});
+
+it.each([1, 40, 600, 3000])(
+  "leaves no erased text in the bytes of a database that held %d cables",
+  async (cableCount) => {
+    const marker = "zqsecret";
+    const addMarker = (record) => ({ ...record, name: `${marker} ${record.name}` });
+    const { cables, devices, locations } = generateCatalogue(cableCount);
+    const { database, repository } = await openSqlJsRepository();
+    await repository.importAll(
+      buildSnapshot({
+        cables: cables.map(addMarker),
+        devices: devices.map(addMarker),
+        locations: locations.map(addMarker),
+        connectors: [buildConnector({ label: marker })],
+        settings: { listFilters: { connectors: [marker] } },
+      }),
+    );
+    // Rows that grow and shrink move between pages and onto overflow pages.
+    for (const [index, record] of cables.slice(0, 200).entries()) {
+      await repository.cables.save({
+        ...addMarker(record),
+        notes: marker.repeat((index * 37) % 600),
+      });
+    }
+
+    await repository.eraseAll();
+
+    expect(database.exportFile().includes(marker)).toBe(false);
+  },
+);
