@@ -1,0 +1,1 @@
+export { CablesScreen as default } from "@/cables/list/CablesScreen";

@@ -1,0 +1,1 @@
+export { EditCableScreen as default } from "@/cables/form/EditCableScreen";

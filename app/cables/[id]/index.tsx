@@ -1,0 +1,1 @@
+export { CableCardScreen as default } from "@/cables/card/CableCardScreen";

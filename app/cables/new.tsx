@@ -1,0 +1,1 @@
+export { NewCableScreen as default } from "@/cables/form/NewCableScreen";

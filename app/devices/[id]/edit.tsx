@@ -1,0 +1,1 @@
+export { EditDeviceScreen as default } from "@/devices/DeviceFormScreens";

@@ -1,0 +1,1 @@
+export { NewDeviceScreen as default } from "@/devices/DeviceFormScreens";

@@ -1,0 +1,1 @@
+export { LocationCablesScreen as default } from "@/cables/LocationCablesScreen";

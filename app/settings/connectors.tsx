@@ -1,0 +1,1 @@
+export { CustomConnectorsScreen as default } from "@/connectors/CustomConnectorsScreen";

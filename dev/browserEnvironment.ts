@@ -1,0 +1,63 @@
+import { BackHandler, Dimensions, type ScaledSize, TextInput } from "react-native";
+import { memoizeByReference } from "@/domain/collections";
+import { MAX_PHONE_WIDTH } from "./BrowserFrame";
+
+const MAX_TAP_DISTANCE = 10;
+
+// A phone draws no scrollbar gutter, and the app draws the focus border of an input itself.
+const PHONE_CSS = `
+  :root { color-scheme: dark; }
+  * { scrollbar-width: none; }
+  input, textarea { outline: none; }
+`;
+
+/** Reports the width of the phone frame, and the font scale that `?fontScale=` asks for. */
+function patchDimensions(): void {
+  const fontScale = Number(new URLSearchParams(window.location.search).get("fontScale") ?? 1);
+  const getBrowserSize = Dimensions.get;
+  const getPhoneSize = memoizeByReference((size: ScaledSize) => ({
+    ...size,
+    width: Math.min(size.width, MAX_PHONE_WIDTH),
+    fontScale,
+  }));
+  Dimensions.get = (dimension) => getPhoneSize(getBrowserSize(dimension));
+}
+
+/** react-native-web logs an error for every back handler. Here, Escape is the back button. */
+function patchBackHandler(): void {
+  const handlers = new Set<() => unknown>();
+  Object.assign(BackHandler, {
+    addEventListener(_eventName: string, handler: () => unknown) {
+      handlers.add(handler);
+      return { remove: () => handlers.delete(handler) };
+    },
+  });
+  window.addEventListener("keydown", (event) => {
+    if (event.key === "Escape") [...handlers].reverse().some((handler) => handler());
+  });
+}
+
+/** On a phone a swipe cancels the press under it. A browser would follow the swipe with a click. */
+function suppressClickAfterDrag(): void {
+  let startX = 0;
+  const recordStart = (event: PointerEvent): void => {
+    startX = event.clientX;
+  };
+  const filterClick = (event: MouseEvent): void => {
+    const isPointerClick = event.detail > 0;
+    if (isPointerClick && Math.abs(event.clientX - startX) > MAX_TAP_DISTANCE)
+      event.stopPropagation();
+  };
+  window.addEventListener("pointerdown", recordStart, { capture: true });
+  window.addEventListener("click", filterClick, { capture: true });
+}
+
+/** Removes the differences between react-native-web and a phone that the app would run into. */
+export function patchBrowserEnvironment(): void {
+  // BottomSheetTextInput calls this function on blur, and react-native-web has only its old name.
+  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+  document.head.append(Object.assign(document.createElement("style"), { textContent: PHONE_CSS }));
+  patchDimensions();
+  patchBackHandler();
+  suppressClickAfterDrag();
+}

@@ -1,0 +1,69 @@
+import { type ReactElement, useState } from "react";
+import { useController, useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { CABLE_END_LETTERS, CableDiagram, type CableEnd } from "@/cables/CableDiagram";
+import { FieldError } from "@/components/Field";
+import { TextButton } from "@/components/TextButton";
+import { ConnectorPickerSheet } from "@/connectors/ConnectorPickerSheet";
+import { useLookups } from "@/data/lookups";
+import type { ConnectorKey } from "@/domain/connector";
+import { spacing } from "@/theme/tokens";
+import type { CableFieldProps } from "./cableFormControl";
+
+const CABLE_ENDS: readonly CableEnd[] = ["endA", "endB"];
+
+export function EndsField({ control }: CableFieldProps): ReactElement {
+  const { registry } = useLookups();
+  const ends = {
+    endA: useController({ control, name: "endA" }),
+    endB: useController({ control, name: "endB" }),
+  };
+  const colour = useWatch({ control, name: "colour" });
+  const [pickedEnd, setPickedEnd] = useState<CableEnd | null>(null);
+  const endA = ends.endA.field.value;
+  const endB = ends.endB.field.value;
+
+  function selectConnector(end: CableEnd, key: ConnectorKey): void {
+    ends[end].field.onChange(key);
+    setPickedEnd(end === "endA" && endB === "" ? "endB" : null);
+  }
+
+  function swapEnds(): void {
+    ends.endA.field.onChange(endB);
+    ends.endB.field.onChange(endA);
+  }
+
+  return (
+    <View style={styles.field}>
+      <CableDiagram
+        endA={endA}
+        endB={endB}
+        colour={colour}
+        caption={endA !== endB && <TextButton text="Swap ends" onPress={swapEnds} />}
+        onPressEnd={setPickedEnd}
+        invalidEnds={CABLE_ENDS.filter((end) => ends[end].fieldState.invalid)}
+      />
+      {CABLE_ENDS.map((end) => (
+        <FieldError key={end} message={ends[end].fieldState.error?.message} />
+      ))}
+      {pickedEnd && (
+        <ConnectorPickerSheet
+          title={`End ${CABLE_END_LETTERS[pickedEnd]}`}
+          detail={
+            pickedEnd === "endB" && endA !== ""
+              ? `${registry.getConnector(endA).label} to…`
+              : undefined
+          }
+          target="cable-end"
+          selectedKey={ends[pickedEnd].field.value}
+          onSelect={(key) => selectConnector(pickedEnd, key)}
+          onClose={() => setPickedEnd(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+});

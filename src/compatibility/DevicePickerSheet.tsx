@@ -1,0 +1,95 @@
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { Badge } from "@/components/Badge";
+import { Button } from "@/components/Button";
+import { EmptyView } from "@/components/EmptyView";
+import { SearchableSheetList } from "@/components/SearchableSheetList";
+import { Sheet } from "@/components/Sheet";
+import { SheetScrollContent } from "@/components/SheetScrollContent";
+import { useCatalogue } from "@/data/catalogueQuery";
+import { useLookups } from "@/data/lookups";
+import { DeviceRow } from "@/devices/DeviceRow";
+import { describeDevice } from "@/devices/deviceKinds";
+import type { Device } from "@/domain/device";
+import { countLinkingCables, findLinkingCables } from "@/domain/deviceLinks";
+import { formatCount } from "@/domain/format";
+import { searchItems } from "@/domain/searchText";
+
+interface DevicePickerProps {
+  /** Makes this the second picker: it omits the device and counts the cables that link to it. */
+  firstDevice?: Device;
+  selectedId?: string;
+  onSelect: (device: Device) => void;
+  onClose: () => void;
+}
+
+function DevicePicker({
+  firstDevice,
+  selectedId,
+  onSelect,
+  onClose,
+}: DevicePickerProps): ReactElement {
+  const { cables, devices } = useCatalogue();
+  const { registry } = useLookups();
+  const [query, setQuery] = useState("");
+  const candidates = devices.filter((device) => device.id !== firstDevice?.id);
+  const title = firstDevice ? "Connect to" : "Choose a device";
+
+  function renderRow(device: Device): ReactElement {
+    const rowProps = {
+      device,
+      isSelected: device.id === selectedId,
+      onPress: () => onSelect(device),
+    };
+    if (!firstDevice) return <DeviceRow {...rowProps} description={describeDevice(device)} />;
+
+    const cableCount = countLinkingCables(findLinkingCables(cables, firstDevice, device, registry));
+    const countText = cableCount === 0 ? "No cable" : formatCount(cableCount, "cable");
+    return (
+      <DeviceRow
+        {...rowProps}
+        description={`${describeDevice(device)}, ${countText}`}
+        subtitle={describeDevice(device)}
+        trailing={<Badge text={countText} tone={cableCount === 0 ? "muted" : "success"} />}
+      />
+    );
+  }
+
+  function openDeviceForm(): void {
+    onClose();
+    router.navigate("/devices/new");
+  }
+
+  if (candidates.length === 0) {
+    return (
+      <SheetScrollContent title={title}>
+        <EmptyView
+          illustration="laptop-outline"
+          title="No other devices"
+          message="Add a second device to see which cables connect the two."
+        >
+          <Button label="Add device" icon="add" onPress={openDeviceForm} />
+        </EmptyView>
+      </SheetScrollContent>
+    );
+  }
+  return (
+    <SearchableSheetList
+      title={title}
+      pluralNoun="devices"
+      query={query}
+      onQueryChange={setQuery}
+      items={searchItems(candidates, query, (device) => `${device.name}\n${device.kind}`)}
+      getKey={(device) => device.id}
+      renderRow={renderRow}
+    />
+  );
+}
+
+export function DevicePickerSheet(props: DevicePickerProps): ReactElement {
+  return (
+    <Sheet height="full" onClose={props.onClose}>
+      <DevicePicker {...props} />
+    </Sheet>
+  );
+}

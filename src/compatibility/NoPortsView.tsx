@@ -1,0 +1,21 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { Button } from "@/components/Button";
+import { EmptyView } from "@/components/EmptyView";
+import type { Device } from "@/domain/device";
+
+export function NoPortsView({ device }: { device: Device }): ReactElement {
+  return (
+    <EmptyView
+      illustration="git-commit-outline"
+      title="No ports yet"
+      message={`Add the ports on ${device.name} to see which cables fit.`}
+    >
+      <Button
+        label="Add ports"
+        icon="add"
+        onPress={() => router.navigate(`/devices/${device.id}/edit`)}
+      />
+    </EmptyView>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "@/theme/tokens";
+import { AppText } from "./AppText";
+import { IconButton } from "./IconButton";
+import { useSheetControls } from "./sheetContext";
+
+export interface SheetHeaderProps {
+  title: string;
+  /** Short muted text after the title. */
+  detail?: string;
+  /** A sentence below the title. */
+  subtitle?: string;
+  action?: ReactNode;
+}
+
+export function SheetHeader({ title, detail, subtitle, action }: SheetHeaderProps): ReactElement {
+  const controls = useSheetControls();
+  return (
+    <View>
+      <View style={styles.titleRow}>
+        <View style={styles.title}>
+          <AppText variant="heading" role="heading">
+            {title}
+          </AppText>
+          {detail !== undefined && <AppText tone="muted">{detail}</AppText>}
+        </View>
+        {action}
+        <IconButton
+          variant="plain"
+          icon="close"
+          tone="secondary"
+          label="Close"
+          onPress={() => controls?.requestClose()}
+        />
+      </View>
+      {subtitle !== undefined && (
+        <AppText tone="muted" style={styles.subtitle}>
+          {subtitle}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    marginRight: -spacing.md,
+  },
+  title: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  subtitle: { marginTop: -spacing.xs },
+});

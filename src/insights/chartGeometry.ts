@@ -1,0 +1,38 @@
+import { sumValues } from "@/domain/collections";
+
+const MIN_BAR_RATIO = 0.04;
+
+/** A stretch of a ring, measured along it from its start. */
+export interface RingSegment {
+  offset: number;
+  length: number;
+}
+
+/** Returns each bar's share of the full width. A small non-zero count stays visible. */
+export function calculateBarRatios(counts: readonly number[]): number[] {
+  const maxCount = Math.max(...counts);
+  return counts.map((count) => (count === 0 ? 0 : Math.max(count / maxCount, MIN_BAR_RATIO)));
+}
+
+/**
+ * Divides a ring among `counts`, with `gap` after each segment unless there is only one. Every
+ * non-zero count is at least `gap` long, and the rest of the ring is shared in proportion.
+ */
+export function calculateRingSegments(
+  counts: readonly number[],
+  circumference: number,
+  gap: number,
+): RingSegment[] {
+  const totalCount = sumValues(counts, (count) => count);
+  const segmentCount = counts.filter((count) => count > 0).length;
+  const gapLength = segmentCount > 1 ? gap : 0;
+  const proportionalLength = circumference - 2 * gapLength * segmentCount;
+
+  let offset = gapLength / 2;
+  return counts.map((count) => {
+    if (count === 0) return { offset, length: 0 };
+    const segment = { offset, length: gapLength + (proportionalLength * count) / totalCount };
+    offset += segment.length + gapLength;
+    return segment;
+  });
+}
