@@ -4,11 +4,14 @@ import { MAX_PHONE_WIDTH } from "./BrowserFrame";
 
 const MAX_TAP_DISTANCE = 10;
 
-// A phone draws no scrollbar gutter, and the app draws the focus border of an input itself.
 const PHONE_CSS = `
   :root { color-scheme: dark; }
+  /* A phone draws no scrollbar gutter, and the app draws the focus border of an input itself. */
   * { scrollbar-width: none; }
   input, textarea { outline: none; }
+  /* On a phone a covered screen keeps its layout. Without one, FlashList measures its rows as
+     0 high and mounts all of them. */
+  div[style*="display: none"] { display: flex !important; visibility: hidden; }
 `;
 
 /** Reports the width of the phone frame, and the font scale that `?fontScale=` asks for. */
