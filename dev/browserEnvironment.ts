@@ -9,6 +9,8 @@ const PHONE_CSS = `
   /* A phone draws no scrollbar gutter, and the app draws the focus border of an input itself. */
   * { scrollbar-width: none; }
   input, textarea { outline: none; }
+  /* A browser scrolls a clipped view to reveal a focused child, which would shift a sheet. */
+  div[style*="overflow: hidden"] { overflow: clip !important; }
   /* On a phone a covered screen keeps its layout. Without one, FlashList measures its rows as
      0 high and mounts all of them. */
   div[style*="display: none"] { display: flex !important; visibility: hidden; }

@@ -43,7 +43,7 @@ export async function swipeRowLeft(page: Page, row: Locator) {
   await page.mouse.up();
 }
 
-/** Waits for the entry animation. Acting earlier would make the browser scroll the sheet's host. */
+/** Waits for the end of the entry animation. */
 export async function waitForSheetToOpen(page: Page) {
   const closeButton = getControl(page, "button", "Close");
   await expect(closeButton).toBeInViewport({ ratio: 1 });

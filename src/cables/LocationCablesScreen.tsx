@@ -51,11 +51,16 @@ function LocationCables({ location }: { location: Location | undefined }): React
   );
   const sections = useMemo(() => [{ key: "cables", rows }], [rows]);
 
+  const countText = formatCount(rows.length, "cable");
   const heading = (
     <ScreenHeading
       icon={getLocationIcon(location)}
       title={location?.name ?? UNASSIGNED_LABEL}
-      subtitle={`${describeLocation(location, lookups.locations)} · ${formatCount(rows.length, "cable")}`}
+      subtitle={
+        location
+          ? `${describeLocation(location, lookups.locations)} · ${countText}`
+          : `${countText} with no location`
+      }
     />
   );
   const addButton = (
@@ -85,7 +90,7 @@ function LocationCables({ location }: { location: Location | undefined }): React
             <EmptyView
               illustration={getLocationIcon(location)}
               title="Nothing here yet"
-              message="Add a cable here, or move one in from its card."
+              message="Add a cable here, or open one you already have and tap Move."
             >
               {addButton}
             </EmptyView>

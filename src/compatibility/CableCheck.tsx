@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { CablePickerSheet } from "@/cables/CablePickerSheet";
 import { CableRow } from "@/cables/CableRow";
+import { CableIllustration } from "@/cables/CableThumbnail";
 import { FitFootnote } from "@/cables/FitFootnote";
 import { Button } from "@/components/Button";
 import { RowCard } from "@/components/Card";
@@ -81,7 +82,7 @@ export function CableCheck({ cable }: { cable: Cable | undefined }): ReactElemen
         <CableMatches cable={cable} onPickCable={() => setIsPicking(true)} />
       ) : (
         <EmptyScreenView
-          illustration="git-commit-outline"
+          illustration={<CableIllustration />}
           title="What is this one for?"
           message="Choose a cable to see which of your devices it fits."
         >

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { CableIllustration } from "@/cables/CableThumbnail";
 import { openCableForm } from "@/cables/cableNavigation";
 import { Button } from "@/components/Button";
 import { EmptyScreenView } from "@/components/EmptyView";
@@ -52,9 +53,9 @@ export function CompatibilityScreen(): ReactElement {
     if (!cables.some(isActiveCable)) {
       return (
         <EmptyScreenView
-          illustration="git-commit-outline"
+          illustration={<CableIllustration />}
           title="No cables to check"
-          message="Add a cable to see which of your devices it fits."
+          message="Add a cable, and Coilbox will show which of your devices it fits."
         >
           <Button label="Add cable" icon="add" onPress={openCableForm} />
         </EmptyScreenView>

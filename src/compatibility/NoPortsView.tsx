@@ -2,12 +2,13 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { EmptyView } from "@/components/EmptyView";
+import { ConnectorGlyph } from "@/connectors/ConnectorGlyph";
 import type { Device } from "@/domain/device";
 
 export function NoPortsView({ device }: { device: Device }): ReactElement {
   return (
     <EmptyView
-      illustration="git-commit-outline"
+      illustration={<ConnectorGlyph connectorKey="usb-c" size={80} tone="accent" />}
       title="No ports yet"
       message={`Add the ports on ${device.name} to see which cables fit.`}
     >

@@ -10,7 +10,7 @@ import type { ConnectorKey } from "@/domain/connector";
 import { formatCount } from "@/domain/format";
 import { cornerRadius, palette, spacing, type Tone } from "@/theme/tokens";
 
-function describeSupply({ cableCount, hasOnlyFaultyCables }: PortMatch): {
+function describeCableCount({ cableCount, hasOnlyFaultyCables }: PortMatch): {
   text: string;
   tone: Tone;
 } {
@@ -31,7 +31,7 @@ export function PortTiles({ matches, onSelect }: PortTilesProps): ReactElement {
     <Grid maxColumnCount={Math.min(matches.length, 4)} minCellWidth={88}>
       {matches.map((match) => {
         const { key, label } = registry.getConnector(match.port.connector);
-        const { text, tone } = describeSupply(match);
+        const { text, tone } = describeCableCount(match);
         return (
           <Touchable
             key={key}

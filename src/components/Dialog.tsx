@@ -8,6 +8,7 @@ import { animation, cornerRadius, palette, spacing } from "@/theme/tokens";
 import { AppText } from "./AppText";
 import { Button, ButtonRow, type ButtonVariant } from "./Button";
 import { DIALOG_HOST_NAME, useOverlay } from "./OverlayProvider";
+import { useAnnouncement } from "./useAnnouncement";
 import { useSubmitLock } from "./useSubmitLock";
 
 interface DialogProps {
@@ -22,6 +23,7 @@ interface DialogProps {
 export function Dialog({ title, message, onClose, children }: DialogProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   useOverlay(onClose);
+  useAnnouncement(`${title} ${message}`);
   return (
     <Portal hostName={DIALOG_HOST_NAME}>
       <Animated.View

@@ -15,6 +15,7 @@ export function DiscardDialog({ onDiscard, onClose }: DiscardDialogProps): React
       confirmLabel="Discard"
       onClose={onClose}
       onConfirm={async () => {
+        onClose();
         onDiscard();
         return true;
       }}

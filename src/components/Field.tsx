@@ -1,8 +1,9 @@
-import { type ReactElement, type ReactNode, useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { spacing } from "@/theme/tokens";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
+import { useAnnouncement } from "./useAnnouncement";
 
 interface FieldProps {
   label: string;
@@ -32,10 +33,7 @@ export function Field({ label, hint, error, children }: FieldProps): ReactElemen
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <View style={styles.errorRow}>

@@ -2,43 +2,52 @@ import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { PortalHost } from "@gorhom/portal";
 import {
   createContext,
+  type Dispatch,
   type ReactElement,
   type ReactNode,
-  useCallback,
+  type SetStateAction,
   useContext,
   useEffect,
   useEffectEvent,
+  useId,
+  useMemo,
   useState,
 } from "react";
 import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 
 export const DIALOG_HOST_NAME = "dialog";
 
-const OverlayCountContext = createContext<(change: number) => void>(() => undefined);
+interface OverlayStack {
+  /** The open sheets and dialogs, the topmost last. */
+  overlayIds: readonly string[];
+  setOverlayIds: Dispatch<SetStateAction<readonly string[]>>;
+}
+
+const OverlayContext = createContext<OverlayStack | null>(null);
 
 /** Hosts sheets and dialogs above `children`, which screen readers skip while one is open. */
 export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
-  const [overlayCount, setOverlayCount] = useState(0);
-  const changeOverlayCount = useCallback(
-    (change: number) => setOverlayCount((count) => count + change),
-    [],
-  );
+  const [overlayIds, setOverlayIds] = useState<readonly string[]>([]);
+  const stack = useMemo(() => ({ overlayIds, setOverlayIds }), [overlayIds]);
   return (
-    <OverlayCountContext value={changeOverlayCount}>
+    <OverlayContext value={stack}>
       <BottomSheetModalProvider>
         {/* Flattening this view would remount the native screens when `aria-hidden` changes. */}
-        <View collapsable={false} aria-hidden={overlayCount > 0} style={styles.content}>
+        <View collapsable={false} aria-hidden={overlayIds.length > 0} style={styles.content}>
           {children}
         </View>
         <PortalHost name={DIALOG_HOST_NAME} />
       </BottomSheetModalProvider>
-    </OverlayCountContext>
+    </OverlayContext>
   );
 }
 
 /** Registers the calling component as an open overlay. Android's back button calls `onBack`. */
-export function useOverlay(onBack: () => void): void {
-  const changeOverlayCount = useContext(OverlayCountContext);
+export function useOverlay(onBack: () => void): { isCovered: boolean } {
+  const stack = useContext(OverlayContext);
+  if (!stack) throw new Error("useOverlay requires an OverlayProvider");
+  const { overlayIds, setOverlayIds } = stack;
+  const id = useId();
   const handleBack = useEffectEvent(() => {
     onBack();
     return true;
@@ -46,14 +55,16 @@ export function useOverlay(onBack: () => void): void {
 
   useEffect(() => {
     Keyboard.dismiss();
-    changeOverlayCount(1);
+    setOverlayIds((ids) => [...ids, id]);
     const subscription = BackHandler.addEventListener("hardwareBackPress", handleBack);
     return () => {
       subscription.remove();
-      changeOverlayCount(-1);
+      setOverlayIds((ids) => ids.filter((otherId) => otherId !== id));
       Keyboard.dismiss();
     };
-  }, [changeOverlayCount]);
+  }, [id, setOverlayIds]);
+
+  return { isCovered: overlayIds.at(-1) !== id };
 }
 
 const styles = StyleSheet.create({

@@ -1,15 +1,18 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { cornerRadius, palette, sizes, spacing } from "@/theme/tokens";
+import { cornerRadius, palette, spacing } from "@/theme/tokens";
 import { AppText } from "./AppText";
 import type { ChoiceProps } from "./ChoiceChips";
 import { Touchable } from "./Touchable";
+
+const THUMB_INSET = 3;
 
 interface SegmentedControlProps<Value extends string> extends ChoiceProps<Value> {
   /** The accessible name of the group. */
   label: string;
 }
 
+/** Equally wide segments, which wrap when large text does not fit. */
 export function SegmentedControl<Value extends string>({
   label,
   options,
@@ -17,44 +20,51 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  const minWidth = `${Math.floor(100 / options.length)}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => (
-        <Touchable
-          key={option}
-          label={labels[option]}
-          role="radio"
-          aria-checked={option === value}
-          onPress={() => onChange(option)}
-          style={[styles.segment, { minWidth: `${Math.floor(100 / options.length)}%` }]}
-        >
-          <View style={[styles.thumb, option === value && styles.selectedThumb]}>
-            <AppText variant="control" tone={option === value ? "primary" : "muted"} align="center">
-              {labels[option]}
-            </AppText>
-          </View>
-        </Touchable>
-      ))}
+      <View style={styles.segments}>
+        {options.map((option) => (
+          <Touchable
+            key={option}
+            label={labels[option]}
+            role="radio"
+            aria-checked={option === value}
+            onPress={() => onChange(option)}
+            style={[styles.segment, { minWidth }]}
+          >
+            <View style={[styles.thumb, option === value && styles.selectedThumb]}>
+              <AppText
+                variant="control"
+                tone={option === value ? "primary" : "muted"}
+                align="center"
+              >
+                {labels[option]}
+              </AppText>
+            </View>
+          </Touchable>
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Segments are equally wide, and wrap when large text does not fit.
   track: {
-    flexDirection: "row",
-    flexWrap: "wrap",
     borderRadius: cornerRadius.tile,
     borderWidth: 1,
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },
-  segment: { flexGrow: 1, minHeight: sizes.input - 2, padding: 3 },
+  // This view must have no border or padding. Unlike a browser, Yoga resolves a percentage
+  // `minWidth` against the space outside the wrapping view, and the segments would always wrap.
+  segments: { flexDirection: "row", flexWrap: "wrap" },
+  segment: { flexGrow: 1, padding: THUMB_INSET },
   thumb: {
-    flexGrow: 1,
+    minHeight: 40,
     justifyContent: "center",
     paddingHorizontal: spacing.xs,
-    borderRadius: cornerRadius.tile - 3,
+    borderRadius: cornerRadius.tile - THUMB_INSET,
   },
   selectedThumb: { backgroundColor: palette.borderStrong },
 });

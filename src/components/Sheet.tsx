@@ -7,10 +7,8 @@ import {
 import {
   type ReactElement,
   type ReactNode,
-  type Ref,
   useCallback,
   useEffect,
-  useImperativeHandle,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -21,7 +19,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { animation, cornerRadius, palette, spacing } from "@/theme/tokens";
 import { DiscardDialog } from "./DiscardDialog";
 import { useOverlay } from "./OverlayProvider";
-import { SheetContext } from "./sheetContext";
+import { SheetBody, type SheetBodyHandle } from "./SheetBody";
+import { SheetContext, type SheetControls } from "./sheetContext";
 
 const FULL_HEIGHT = ["100%"];
 const ANIMATION_CONFIG = { duration: animation.slideMs };
@@ -43,31 +42,6 @@ function SheetHandle(): ReactElement {
   return <View style={styles.handle} />;
 }
 
-interface SheetBodyHandle {
-  disableInput: () => void;
-}
-
-/** Ignores input during the exit animation, when a second tap would land on another row. */
-function SheetBody({
-  ref,
-  children,
-}: {
-  ref: Ref<SheetBodyHandle>;
-  children: ReactNode;
-}): ReactElement {
-  const [isDisabled, setIsDisabled] = useState(false);
-  useImperativeHandle(ref, () => ({ disableInput: () => setIsDisabled(true) }));
-  return (
-    <View
-      collapsable={false}
-      aria-hidden={isDisabled}
-      style={[styles.body, isDisabled && styles.disabledBody]}
-    >
-      {children}
-    </View>
-  );
-}
-
 /**
  * A bottom sheet that is open while it is mounted. Each opening gets a new `BottomSheetModal`,
  * because calling `dismiss` on one that is not presented blocks every later `present`.
@@ -77,24 +51,24 @@ export function Sheet({ height, onClose, children }: SheetProps): ReactElement {
   const bodyRef = useRef<SheetBodyHandle>(null);
   const { top } = useSafeAreaInsets();
   const [hasUnsavedText, setHasUnsavedText] = useState(false);
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const [pendingDiscard, setPendingDiscard] = useState<{ proceed: () => void } | null>(null);
 
   // The library keeps the content on screen for its exit animation after this component has
   // unmounted. Callbacks from that period must not close a sheet that has opened since.
-  const closeHandlers = useRef<{ close: () => void; requestClose: () => void }>(null);
+  const onCloseRef = useRef<() => void>(null);
   useEffect(() => {
-    closeHandlers.current = {
-      close: onClose,
-      requestClose: hasUnsavedText ? () => setIsConfirmingClose(true) : onClose,
-    };
+    onCloseRef.current = onClose;
     return () => {
-      closeHandlers.current = null;
+      onCloseRef.current = null;
     };
-  }, [hasUnsavedText, onClose]);
+  }, [onClose]);
+  const closeSheet = useCallback(() => onCloseRef.current?.(), []);
 
-  const handleDismiss = useCallback(() => closeHandlers.current?.close(), []);
-  const requestClose = useCallback(() => closeHandlers.current?.requestClose(), []);
-  const controls = useMemo(() => ({ requestClose, setHasUnsavedText }), [requestClose]);
+  const controls = useMemo((): SheetControls => {
+    const confirmDiscard = (proceed: () => void): void =>
+      hasUnsavedText ? setPendingDiscard({ proceed }) : proceed();
+    return { confirmDiscard, requestClose: () => confirmDiscard(closeSheet), setHasUnsavedText };
+  }, [hasUnsavedText, closeSheet]);
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
       <BottomSheetBackdrop
@@ -105,13 +79,13 @@ export function Sheet({ height, onClose, children }: SheetProps): ReactElement {
         accessible={false}
         accessibilityRole="none"
         pressBehavior={0}
-        onPress={requestClose}
+        onPress={controls.requestClose}
       />
     ),
-    [requestClose],
+    [controls],
   );
 
-  useOverlay(requestClose);
+  const { isCovered } = useOverlay(controls.requestClose);
   useEffect(() => modalRef.current?.present(), []);
   // Unmounting alone also closes the sheet, but the keyboard can interrupt that animation.
   useLayoutEffect(
@@ -138,22 +112,22 @@ export function Sheet({ height, onClose, children }: SheetProps): ReactElement {
         backdropComponent={renderBackdrop}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
-        onDismiss={handleDismiss}
+        onDismiss={closeSheet}
       >
         <SheetContext value={controls}>
-          <SheetBody ref={bodyRef}>{children}</SheetBody>
+          <SheetBody ref={bodyRef} isCovered={isCovered}>
+            {children}
+          </SheetBody>
         </SheetContext>
       </BottomSheetModal>
-      {isConfirmingClose && (
-        <DiscardDialog onDiscard={onClose} onClose={() => setIsConfirmingClose(false)} />
+      {pendingDiscard && (
+        <DiscardDialog onDiscard={pendingDiscard.proceed} onClose={() => setPendingDiscard(null)} />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1 },
-  disabledBody: { pointerEvents: "none" },
   background: {
     pointerEvents: "none",
     borderTopLeftRadius: cornerRadius.sheet,

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Button, ButtonRow } from "./Button";
 import { SheetScrollContent, type SheetScrollContentProps } from "./SheetScrollContent";
+import { useSheetControls } from "./sheetContext";
 
 interface SheetFormProps extends Omit<SheetScrollContentProps, "footer"> {
   isSaveDisabled?: boolean;
@@ -15,9 +16,14 @@ export function SheetForm({
   onCancel,
   ...contentProps
 }: SheetFormProps): ReactElement {
+  const controls = useSheetControls();
   const footer = (
     <ButtonRow>
-      <Button variant="secondary" label="Cancel" onPress={onCancel} />
+      <Button
+        variant="secondary"
+        label="Cancel"
+        onPress={() => controls?.confirmDiscard(onCancel)}
+      />
       <Button label="Save" disabled={isSaveDisabled} onPress={onSave} />
     </ButtonRow>
   );

@@ -4,6 +4,7 @@ import { spacing } from "@/theme/tokens";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { useSheetControls } from "./sheetContext";
+import { useAnnouncement } from "./useAnnouncement";
 
 export interface SheetHeaderProps {
   title: string;
@@ -16,6 +17,7 @@ export interface SheetHeaderProps {
 
 export function SheetHeader({ title, detail, subtitle, action }: SheetHeaderProps): ReactElement {
   const controls = useSheetControls();
+  useAnnouncement(title);
   return (
     <View>
       <View style={styles.titleRow}>

@@ -66,10 +66,11 @@ const styles = StyleSheet.create({
   fields: { gap: spacing.lg },
   footer: {
     position: "absolute",
-    right: 0,
+    // Inside the border of the sheet.
+    right: 1,
     bottom: 0,
-    left: 0,
-    paddingHorizontal: sizes.gutter,
+    left: 1,
+    paddingHorizontal: sizes.gutter - 1,
     paddingTop: spacing.md,
     backgroundColor: palette.surface,
   },

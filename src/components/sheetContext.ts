@@ -2,7 +2,9 @@ import { createContext, useContext, useEffect } from "react";
 import { palette } from "@/theme/tokens";
 
 export interface SheetControls {
-  /** Closes the sheet, after a confirmation if it holds unsaved text. */
+  /** Calls `proceed`, after a confirmation if the sheet holds unsaved text. */
+  confirmDiscard: (proceed: () => void) => void;
+  /** Closes the sheet through `confirmDiscard`. */
   requestClose: () => void;
   setHasUnsavedText: (hasUnsavedText: boolean) => void;
 }

@@ -23,10 +23,7 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChang
   const discardDialog = blockedAction && (
     <DiscardDialog
       onClose={() => setBlockedAction(null)}
-      onDiscard={() => {
-        setBlockedAction(null);
-        leaveScreen(() => navigation.dispatch(blockedAction));
-      }}
+      onDiscard={() => leaveScreen(() => navigation.dispatch(blockedAction))}
     />
   );
   return { discardDialog, leaveScreen };

@@ -30,7 +30,7 @@ export function ConnectorEditorSheet({
       return (
         <MessageDialog
           title={`${label} is in use`}
-          message={`It’s used by ${formatUsage(usage)}, counting any retired cables. Give them another connector first.`}
+          message={`It’s used by ${formatUsage(usage)}, counting any retired cables. You can delete it once nothing uses it.`}
           onClose={() => setIsDeleting(false)}
         />
       );

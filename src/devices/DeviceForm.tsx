@@ -115,7 +115,7 @@ export function DeviceForm({ device }: { device?: Device }): ReactElement {
       {device && isDeleting && (
         <ConfirmDialog
           title={`Delete ${device.name}?`}
-          message="Its ports go with it. Your cables stay as they are."
+          message="The device and its ports will be removed. Your cables stay as they are."
           confirmLabel="Delete"
           onClose={() => setIsDeleting(false)}
           onConfirm={() => confirmDelete(device.id)}

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { type ReactElement, useMemo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { EmptyScreenView } from "@/components/EmptyView";
@@ -23,6 +23,8 @@ import { DeviceRow } from "./DeviceRow";
 import { DEVICE_KIND_DISPLAY } from "./deviceKinds";
 
 const MAX_GLYPH_COUNT = 3;
+// In a narrower window, or with larger text, the glyphs would squeeze the name.
+const MIN_WIDTH_FOR_GLYPHS = 360;
 
 function buildSections(devices: readonly Device[]): ListSection<Device>[] {
   const devicesByKind = groupItems(devices, (device) => device.kind);
@@ -46,6 +48,8 @@ function DeviceSummaryRow({
   device: Device;
   cables: readonly Cable[];
 }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const glyphCount = width / fontScale >= MIN_WIDTH_FOR_GLYPHS ? MAX_GLYPH_COUNT : 0;
   const portText = formatCount(countPorts(device.ports), "port");
   const missingCount = countPortsWithoutCable(cables, device);
   const missingText = `${formatInteger(missingCount)} without a cable`;
@@ -65,7 +69,7 @@ function DeviceSummaryRow({
       }
       trailing={
         <View style={styles.glyphs}>
-          {device.ports.slice(0, MAX_GLYPH_COUNT).map(({ id, connector }) => (
+          {device.ports.slice(0, glyphCount).map(({ id, connector }) => (
             <ConnectorGlyph key={id} connectorKey={connector} size={20} tone="muted" />
           ))}
         </View>

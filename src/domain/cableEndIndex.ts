@@ -9,11 +9,11 @@ import type { ConnectorKey } from "./connector";
 export type CableEndIndex = ReadonlyMap<ConnectorKey, ReadonlyMap<ConnectorKey, readonly Cable[]>>;
 
 function orderByPreference(cables: readonly Cable[]): Cable[] {
-  const soundCables = cables.filter((cable) => cable.condition !== "faulty");
+  const nonFaultyCables = cables.filter((cable) => cable.condition !== "faulty");
   const faultyCables = cables.filter((cable) => cable.condition === "faulty");
   const moveFavouritesFirst = (group: Cable[]): Cable[] =>
     group.filter((cable) => cable.favourite).concat(group.filter((cable) => !cable.favourite));
-  return moveFavouritesFirst(soundCables).concat(moveFavouritesFirst(faultyCables));
+  return moveFavouritesFirst(nonFaultyCables).concat(moveFavouritesFirst(faultyCables));
 }
 
 export const getCableEndIndex = memoizeByReference((cables: readonly Cable[]): CableEndIndex => {

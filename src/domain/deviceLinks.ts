@@ -85,6 +85,7 @@ function isSafeToSuggest(
   registry: ConnectorRegistry,
 ): boolean {
   const connector = registry.getConnector(firstEnd);
+  // Joining two power inlets can damage equipment, whether the connector is custom or built in.
   if (!connector.builtIn) return firstEnd === secondEnd && connector.family !== "power";
   return COMMON_CONNECTOR_PAIRS.some(
     ([endA, endB]) =>

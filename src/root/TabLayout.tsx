@@ -1,6 +1,6 @@
 import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Icon, type IconName } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
@@ -24,10 +24,14 @@ const TABS: readonly {
   },
 ];
 
+// VoiceOver has no trait for "tab" or "tablist". It reads buttons inside a "tabbar" as tabs.
+const BAR_ROLE = Platform.OS === "ios" ? "tabbar" : "tablist";
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
+
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   return (
     <View
-      role="tablist"
+      accessibilityRole={BAR_ROLE}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, 0) }]}
     >
       {TABS.map(({ routeName, label, icon, selectedIcon }, index) => {
@@ -37,7 +41,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
           <Touchable
             key={routeName}
             label={label}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             // Passing the route's parameters keeps the state that they key.
             onPress={() => navigation.navigate(routeName, state.routes[index]?.params)}

@@ -6,7 +6,7 @@ import { UserError } from "@/domain/userError";
 function describeWriteFailure(error: Error): string {
   if (error instanceof UserError) return error.message;
   return getStorageErrorCode(error) === "disk-full"
-    ? "Your phone is out of space. Free some up and try again."
+    ? "Your phone is out of storage space."
     : "Nothing was changed. Please try again.";
 }
 

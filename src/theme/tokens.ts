@@ -61,7 +61,6 @@ export const sizes = {
   input: 48,
   chip: 36,
   row: 64,
-  cableRow: 72,
   floatingButton: 56,
   swipeAction: 88,
 } as const;

@@ -10,6 +10,7 @@ import {
   expectButton,
   expectNoText,
   expectText,
+  getAccessibleName,
   getField,
   pressButton,
   toggleCheckbox,
@@ -147,15 +148,39 @@ it("refuses a retirement note of over 200 characters", async () => {
   expectText("Use at most 200 characters");
 });
 
-it("asks before closing a sheet that holds typed text", async () => {
+it.each(["Close", "Cancel"])(
+  "asks before %s discards the text typed in a sheet",
+  async (buttonName) => {
+    await openCard(buildCable());
+    await pressButton("Retire");
+    await typeText("Note", "Chewed");
+
+    await pressButton(buttonName);
+    await pressButton("Keep editing");
+
+    expect(getField("Note")).toHaveDisplayValue("Chewed");
+  },
+);
+
+it("hides a sheet from screen readers while a dialog covers it", async () => {
   await openCard(buildCable());
   await pressButton("Retire");
   await typeText("Note", "Chewed");
 
   await pressButton("Close");
-  await pressButton("Keep editing");
 
-  expect(getField("Note")).toHaveDisplayValue("Chewed");
+  expect(screen.getAllByRole("button").map(getAccessibleName)).toEqual(["Keep editing", "Discard"]);
+});
+
+it("closes a sheet with typed text after Discard", async () => {
+  await openCard(buildCable());
+  await pressButton("Retire");
+  await typeText("Note", "Chewed");
+
+  await pressButton("Cancel");
+  await pressButton("Discard");
+
+  expectButton("Retire");
 });
 
 it("taps the haptic once each for favourite, retire and restore", async () => {

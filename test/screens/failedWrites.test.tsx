@@ -265,7 +265,7 @@ it("announces a full disk as the cause", async () => {
   await toggleCheckbox("Favourite Desk charger");
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    "Couldn’t change the favourite. Your phone is out of space. Free some up and try again.",
+    "Couldn’t change the favourite. Your phone is out of storage space.",
   );
 });
 

@@ -2,7 +2,9 @@ import { buildCable, buildHdmiCable, buildLocation, buildRetiredCable } from "..
 import {
   expectButton,
   expectNoText,
+  fillCableForm,
   getListedCableNames,
+  performRowAction,
   pressButton,
 } from "../support/interactions";
 import { renderApp } from "../support/renderApp";
@@ -46,4 +48,17 @@ it("shows zeros, the retired count and no donut when every cable is retired", as
   expectButton("Total length, 0 m");
   expectButton("Retired, 1 cable");
   expectNoText("Condition");
+});
+
+it("does not reopen Retired for a cable added after the last retired one was deleted", async () => {
+  await renderApp("/insights", { cables: [buildRetiredCable()] });
+  await pressButton("Retired, 1 cable");
+  await performRowAction(/^Frayed lead/, "Delete");
+  await pressButton("Delete");
+
+  await pressButton("Add cable");
+  await fillCableForm();
+  await pressButton("Save");
+
+  expect(getListedCableNames()).toEqual(["USB-C to USB-C"]);
 });

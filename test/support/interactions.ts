@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "expo-router/testing-library";
+import { Platform } from "react-native";
 import { SEARCH_DEBOUNCE_MS } from "@/cables/useCableSearch";
 import { advanceTime } from "./renderApp";
 
@@ -19,7 +20,7 @@ export const pressButton = (name: Name) => pressControl("button", name);
 export const chooseOption = (name: Name) => pressControl("radio", name);
 export const toggleCheckbox = (name: Name) => pressControl("checkbox", name);
 export const toggleSwitch = (name: Name) => pressControl("switch", name);
-export const openTab = (name: Name) => pressControl("tab", name);
+export const openTab = (name: Name) => pressControl(Platform.OS === "ios" ? "button" : "tab", name);
 
 /** Presses a button twice before any render or write can finish. */
 export async function pressButtonTwice(name: Name) {

@@ -19,13 +19,13 @@ export function EndsField({ control }: CableFieldProps): ReactElement {
     endB: useController({ control, name: "endB" }),
   };
   const colour = useWatch({ control, name: "colour" });
-  const [pickedEnd, setPickedEnd] = useState<CableEnd | null>(null);
+  const [activeEnd, setActiveEnd] = useState<CableEnd | null>(null);
   const endA = ends.endA.field.value;
   const endB = ends.endB.field.value;
 
   function selectConnector(end: CableEnd, key: ConnectorKey): void {
     ends[end].field.onChange(key);
-    setPickedEnd(end === "endA" && endB === "" ? "endB" : null);
+    setActiveEnd(end === "endA" && endB === "" ? "endB" : null);
   }
 
   function swapEnds(): void {
@@ -40,24 +40,24 @@ export function EndsField({ control }: CableFieldProps): ReactElement {
         endB={endB}
         colour={colour}
         caption={endA !== endB && <TextButton text="Swap ends" onPress={swapEnds} />}
-        onPressEnd={setPickedEnd}
+        onPressEnd={setActiveEnd}
         invalidEnds={CABLE_ENDS.filter((end) => ends[end].fieldState.invalid)}
       />
       {CABLE_ENDS.map((end) => (
         <FieldError key={end} message={ends[end].fieldState.error?.message} />
       ))}
-      {pickedEnd && (
+      {activeEnd && (
         <ConnectorPickerSheet
-          title={`End ${CABLE_END_LETTERS[pickedEnd]}`}
+          title={`End ${CABLE_END_LETTERS[activeEnd]}`}
           detail={
-            pickedEnd === "endB" && endA !== ""
+            activeEnd === "endB" && endA !== ""
               ? `${registry.getConnector(endA).label} to…`
               : undefined
           }
           target="cable-end"
-          selectedKey={ends[pickedEnd].field.value}
-          onSelect={(key) => selectConnector(pickedEnd, key)}
-          onClose={() => setPickedEnd(null)}
+          selectedKey={ends[activeEnd].field.value}
+          onSelect={(key) => selectConnector(activeEnd, key)}
+          onClose={() => setActiveEnd(null)}
         />
       )}
     </View>

@@ -1,4 +1,5 @@
 import { type ReactElement, useMemo, useState } from "react";
+import { CableIllustration } from "@/cables/CableThumbnail";
 import { openCableForm } from "@/cables/cableNavigation";
 import { useCableSearch } from "@/cables/useCableSearch";
 import { Button } from "@/components/Button";
@@ -63,7 +64,7 @@ export function CableBrowser({ cables, settings, initialStatus }: CableBrowserPr
       </EmptyScreenView>
     ) : (
       <EmptyScreenView
-        illustration="git-commit-outline"
+        illustration={<CableIllustration />}
         title="No active cables"
         message="All your cables are retired. Restore one, or add another."
       >

@@ -1,4 +1,6 @@
-import { type ReactElement, useState } from "react";
+import { useNavigation } from "expo-router";
+import { type ReactElement, useEffect, useState } from "react";
+import { CableIllustration } from "@/cables/CableThumbnail";
 import { openCableForm } from "@/cables/cableNavigation";
 import { Button } from "@/components/Button";
 import { EmptyScreenView } from "@/components/EmptyView";
@@ -11,17 +13,23 @@ import { SortSheet } from "./SortSheet";
 
 export function CablesScreen(): ReactElement {
   const { cables, settings } = useCatalogue();
+  const navigation = useNavigation<{ setParams: (params: { status: undefined }) => void }>();
   const initialStatus = useRouteParam("status") === "retired" ? "retired" : "active";
   const resetKey = useRouteParam("resetKey");
   const [isSorting, setIsSorting] = useState(false);
+
+  // `status` applies to one visit. Left on the route, it would return whenever the list remounts.
+  useEffect(() => {
+    if (initialStatus === "retired") navigation.setParams({ status: undefined });
+  }, [initialStatus, navigation]);
 
   if (cables.length === 0) {
     return (
       <TabScreen title="Cables">
         <EmptyScreenView
-          illustration="git-commit-outline"
+          illustration={<CableIllustration />}
           title="No cables yet"
-          message="Add the one nearest to you. It takes a few taps."
+          message="Start with the one nearest to you, which takes just a few taps."
         >
           <Button label="Add cable" icon="add" onPress={openCableForm} />
         </EmptyScreenView>
