@@ -6,7 +6,7 @@ import type { Location, LocationKind } from "@/domain/location";
 
 const LATEST_TIME_MS = Date.parse("2027-01-03T18:20:00.000Z");
 
-export function getSampleTimestamp(hoursAgo: number): string {
+function getSampleTimestamp(hoursAgo: number): string {
   return new Date(LATEST_TIME_MS - hoursAgo * 3_600_000).toISOString();
 }
 

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { CableIllustration } from "@/cables/CableThumbnail";
@@ -10,6 +9,7 @@ import { StackScreen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { useRouteParam } from "@/components/useRouteParam";
 import { useCatalogue } from "@/data/catalogueQuery";
+import { openDeviceForm } from "@/devices/deviceNavigation";
 import { isActiveCable } from "@/domain/cable";
 import { findRecord } from "@/domain/record";
 import { sizes, spacing } from "@/theme/tokens";
@@ -42,7 +42,7 @@ export function CompatibilityScreen(): ReactElement {
           title="No devices yet"
           message="Add a device and its ports to check your cables against it."
         >
-          <Button label="Add device" icon="add" onPress={() => router.navigate("/devices/new")} />
+          <Button label="Add device" icon="add" onPress={openDeviceForm} />
         </EmptyScreenView>
       );
     }

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
@@ -10,6 +9,7 @@ import { useCatalogue } from "@/data/catalogueQuery";
 import { useLookups } from "@/data/lookups";
 import { DeviceRow } from "@/devices/DeviceRow";
 import { describeDevice } from "@/devices/deviceKinds";
+import { openDeviceForm } from "@/devices/deviceNavigation";
 import type { Device } from "@/domain/device";
 import { countLinkingCables, findLinkingCables } from "@/domain/deviceLinks";
 import { formatCount } from "@/domain/format";
@@ -55,9 +55,9 @@ function DevicePicker({
     );
   }
 
-  function openDeviceForm(): void {
+  function addDevice(): void {
     onClose();
-    router.navigate("/devices/new");
+    openDeviceForm();
   }
 
   if (candidates.length === 0) {
@@ -68,7 +68,7 @@ function DevicePicker({
           title="No other devices"
           message="Add a second device to see which cables connect the two."
         >
-          <Button label="Add device" icon="add" onPress={openDeviceForm} />
+          <Button label="Add device" icon="add" onPress={addDevice} />
         </EmptyView>
       </SheetScrollContent>
     );

@@ -11,6 +11,8 @@ export interface InputBoxProps
   /** The accessible name. */
   label: string;
   isInvalid?: boolean;
+  /** Lightens the box for a dialog, whose background it would otherwise share. */
+  isRaised?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -19,6 +21,7 @@ export interface InputBoxProps
 export function InputBox({
   label,
   isInvalid = false,
+  isRaised = false,
   leading,
   trailing,
   ...props
@@ -27,7 +30,15 @@ export function InputBox({
   const surface = useControlSurface();
   const Input = useSheetControls() ? BottomSheetTextInput : TextInput;
   return (
-    <View style={[styles.box, surface, isFocused && styles.focused, isInvalid && styles.invalid]}>
+    <View
+      style={[
+        styles.box,
+        surface,
+        isRaised && styles.raised,
+        isFocused && styles.focused,
+        isInvalid && styles.invalid,
+      ]}
+    >
       {leading}
       <Input
         aria-label={label}
@@ -54,6 +65,7 @@ const styles = StyleSheet.create({
     borderRadius: cornerRadius.input,
     borderWidth: 1,
   },
+  raised: { backgroundColor: palette.surfaceRaised },
   focused: { borderColor: palette.accent },
   invalid: { borderColor: palette.danger },
   input: {

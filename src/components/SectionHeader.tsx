@@ -1,12 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { sizes, spacing } from "@/theme/tokens";
-import { AppText } from "./AppText";
+import { HeadingLine, type HeadingLineProps } from "./HeadingLine";
 
-interface SectionHeaderProps {
-  title: string;
-  /** Muted text after the title, such as a count. */
-  detail?: string;
+interface SectionHeaderProps extends HeadingLineProps {
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -20,12 +17,7 @@ export function SectionHeader({
   return (
     <View style={styles.header}>
       {leading}
-      <View style={styles.titleLine}>
-        <AppText variant="heading" role="heading">
-          {title}
-        </AppText>
-        {detail !== undefined && <AppText tone="muted">{detail}</AppText>}
-      </View>
+      <HeadingLine title={title} detail={detail} />
       {trailing}
     </View>
   );
@@ -38,13 +30,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: sizes.touchTarget + spacing.md,
     paddingTop: spacing.md,
-  },
-  titleLine: {
-    flex: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "baseline",
-    columnGap: spacing.sm,
-    paddingVertical: spacing.sm,
   },
 });

@@ -2,14 +2,12 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@/theme/tokens";
 import { AppText } from "./AppText";
+import { HeadingLine, type HeadingLineProps } from "./HeadingLine";
 import { IconButton } from "./IconButton";
 import { useSheetControls } from "./sheetContext";
 import { useAnnouncement } from "./useAnnouncement";
 
-export interface SheetHeaderProps {
-  title: string;
-  /** Short muted text after the title. */
-  detail?: string;
+export interface SheetHeaderProps extends HeadingLineProps {
   /** A sentence below the title. */
   subtitle?: string;
   action?: ReactNode;
@@ -21,12 +19,7 @@ export function SheetHeader({ title, detail, subtitle, action }: SheetHeaderProp
   return (
     <View>
       <View style={styles.titleRow}>
-        <View style={styles.title}>
-          <AppText variant="heading" role="heading">
-            {title}
-          </AppText>
-          {detail !== undefined && <AppText tone="muted">{detail}</AppText>}
-        </View>
+        <HeadingLine title={title} detail={detail} />
         {action}
         <IconButton
           variant="plain"
@@ -51,14 +44,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.xs,
     marginRight: -spacing.md,
-  },
-  title: {
-    flex: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "baseline",
-    columnGap: spacing.sm,
-    paddingVertical: spacing.sm,
   },
   subtitle: { marginTop: -spacing.xs },
 });

@@ -61,7 +61,7 @@ export function ToastHost(): ReactElement {
     <View style={styles.host}>
       <Toast
         config={TOAST_CONFIG}
-        topOffset={top + spacing.sm}
+        topOffset={top + spacing.sm - 2}
         swipeable={false}
         animationConfig={{ type: "timing", duration }}
       />
@@ -73,14 +73,15 @@ const styles = StyleSheet.create({
   host: { ...StyleSheet.absoluteFill, zIndex: 2, pointerEvents: "none" },
   toast: {
     pointerEvents: "none",
+    alignSelf: "stretch",
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    minHeight: sizes.touchTarget,
-    maxWidth: "92%",
+    minHeight: sizes.input,
+    marginHorizontal: sizes.gutter - 1,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm + 2,
-    borderRadius: cornerRadius.sheet,
+    borderRadius: cornerRadius.card,
     borderWidth: 1,
     borderColor: palette.borderStrong,
     backgroundColor: palette.surfaceRaised,

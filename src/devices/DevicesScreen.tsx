@@ -21,6 +21,7 @@ import { formatCount, formatInteger } from "@/domain/format";
 import { cornerRadius, sizes, spacing } from "@/theme/tokens";
 import { DeviceRow } from "./DeviceRow";
 import { DEVICE_KIND_DISPLAY } from "./deviceKinds";
+import { openDeviceForm } from "./deviceNavigation";
 
 const MAX_GLYPH_COUNT = 3;
 // In a narrower window, or with larger text, the glyphs would squeeze the name.
@@ -82,7 +83,6 @@ function DeviceSummaryRow({
 export function DevicesScreen(): ReactElement {
   const { cables, devices } = useCatalogue();
   const sections = useMemo(() => buildSections(devices), [devices]);
-  const openDeviceForm = (): void => router.navigate("/devices/new");
 
   const checkButton = (
     <Touchable

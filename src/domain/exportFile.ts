@@ -21,7 +21,7 @@ export interface ExportFile {
   content: string;
 }
 
-export function getExportRecords(catalogue: CatalogueRecords): ExportRecords {
+function getExportRecords(catalogue: CatalogueRecords): ExportRecords {
   return {
     cables: catalogue.cables,
     connectors: catalogue.connectors,

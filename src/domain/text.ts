@@ -2,13 +2,14 @@ import { z } from "zod";
 import { formatInteger } from "./format";
 
 // SQLite on iOS truncates text at U+0000, and UTF-8 cannot encode an unpaired surrogate.
-const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
+// The group captures a valid surrogate pair, which the replacement keeps.
+const UNSTORABLE_CHARACTERS = /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g;
 
 // One instance for the app: `localeCompare` on Hermes builds a collator on every call.
 const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: "base" });
 
 export function sanitizeText(text: string): string {
-  return text.replace(UNSTORABLE_CHARACTERS, "").trim();
+  return text.replace(UNSTORABLE_CHARACTERS, "$1").trim();
 }
 
 /** Counts code points, so that a character outside the BMP counts once. */

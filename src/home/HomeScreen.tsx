@@ -15,6 +15,7 @@ import { SectionedList } from "@/components/SectionedList";
 import { SectionHeader } from "@/components/SectionHeader";
 import { TextButton } from "@/components/TextButton";
 import { useCatalogue } from "@/data/catalogueQuery";
+import { openDeviceForm } from "@/devices/deviceNavigation";
 import { type Cable, isActiveCable } from "@/domain/cable";
 import { CATEGORY_LABELS } from "@/domain/category";
 import { formatCount, formatInteger } from "@/domain/format";
@@ -22,10 +23,6 @@ import { type CategorySummary, summarizeCategories } from "@/domain/statistics";
 import { FavouritesStrip } from "./FavouritesStrip";
 
 const CABLES_PER_CATEGORY = 5;
-
-function openDeviceForm(): void {
-  router.navigate("/devices/new");
-}
 
 function CategoryHeader({ category, cableCount }: CategorySummary): ReactElement {
   const openCableList = useOpenCableList();

@@ -31,6 +31,7 @@ function EraseForm({ onClose }: { onClose: () => void }): ReactElement {
           label={PROMPT}
           value={text}
           onChangeText={setText}
+          isRaised
           autoCapitalize="characters"
           autoCorrect={false}
         />

@@ -7,6 +7,7 @@ import { MissingNotice } from "@/components/Note";
 import { SectionHeader } from "@/components/SectionHeader";
 import { TextButton } from "@/components/TextButton";
 import { DeviceMatchRow } from "@/devices/DeviceMatchRow";
+import { openDeviceForm } from "@/devices/deviceNavigation";
 import type { Cable } from "@/domain/cable";
 import { findCompatibleDevices, needsPowerCheck } from "@/domain/compatibility";
 import type { Device } from "@/domain/device";
@@ -29,7 +30,7 @@ export function FitsSection({
         <SectionHeader title="Fits" />
         <MissingNotice
           text={devices.length === 0 ? "No devices yet" : "None of your devices"}
-          action={<TextButton text="Add device" onPress={() => router.navigate("/devices/new")} />}
+          action={<TextButton text="Add device" onPress={openDeviceForm} />}
         />
       </View>
     );

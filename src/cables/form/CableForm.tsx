@@ -29,7 +29,7 @@ import {
 } from "@/domain/cableForm";
 import { MAX_NOTES_LENGTH } from "@/domain/record";
 import { ColourField } from "./ColourField";
-import { CategoryField, NameField } from "./derivedFields";
+import { CategoryField, NameField } from "./DerivedFields";
 import { EndsField } from "./EndsField";
 import { LengthField } from "./LengthField";
 import { LocationField } from "./LocationField";
