@@ -1,6 +1,7 @@
 import { createDemoCatalogue } from "../../dev/samples/demoCatalogue";
 import {
   chooseOption,
+  fillField,
   getControl,
   getText,
   openSheet,
@@ -95,4 +96,16 @@ test("the last row scrolls clear of the floating button", async ({ page }) => {
     const { y, height } = await lastRow.boundingBox({ timeout: 1000 });
     expect(y + height).toBeLessThan(buttonTop);
   }).toPass();
+});
+
+test("a search from far down a list of 10,000 shows its results from the top", async ({ page }) => {
+  await page.goto("/cables?sample=large");
+  await page.getByRole("checkbox").first().hover({ timeout: 60_000 });
+  await page.mouse.wheel(0, 200_000);
+  await expect(getText(page, "Newest")).not.toBeInViewport();
+
+  await fillField(page, "Search cables", "scart black");
+
+  await expect(getText(page, "Newest")).toBeInViewport();
+  await expect(getControl(page, "button", /SCART to SCART, Black/).first()).toBeInViewport();
 });

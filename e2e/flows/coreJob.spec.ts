@@ -92,3 +92,11 @@ test("Save scrolls to the first error", async ({ page }) => {
 
   await expect(getText(page, "Enter a length")).toBeInViewport();
 });
+
+test("a port tile reaches a section that is thousands of rows away", async ({ page }) => {
+  await page.goto("/devices/device-0?sample=large");
+
+  await getControl(page, "button", /^HDMI, [\d,]+ cables/).click({ timeout: 60_000 });
+
+  await expect(getControl(page, "heading", "HDMI")).toBeInViewport();
+});

@@ -27,6 +27,7 @@ test("cable form", async ({ page, capture }) => {
   await chooseOption(page, "USB-C");
   await capture("connector-picker-end-b");
   await getControl(page, "radio", "HDMI").first().click();
+  await waitForSheetToClose(page);
   await chooseOption(page, "1.5 m");
   await chooseOption(page, "Blue");
   await openSheet(page, /^Location/);
