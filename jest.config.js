@@ -34,7 +34,8 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // The first test of a run also waits for Babel to compile the routes.
+  testTimeout: 180_000,
   projects: [
     createProject("ios", ["<rootDir>/{src,test}/**/*.test.{ts,tsx}"]),
     createProject("android", [
