@@ -66,12 +66,15 @@ const styles = StyleSheet.create({
   fields: { gap: spacing.lg },
   footer: {
     position: "absolute",
-    // Inside the border of the sheet.
-    right: 1,
+    right: 0,
     bottom: 0,
-    left: 1,
+    left: 0,
     paddingHorizontal: sizes.gutter - 1,
     paddingTop: spacing.md,
+    // Continues the border of the sheet, which the footer covers.
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: palette.borderStrong,
     backgroundColor: palette.surface,
   },
 });
