@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/components/NotFoundScreen";
+export { PageNotFoundScreen as default } from "@/root/PageNotFoundScreen";

@@ -1,1 +1,1 @@
-export { CompatibilityScreen as default } from "@/compatibility/CompatibilityScreen";
+export { CompatibilityScreen as default } from "@/screens/compatibility/CompatibilityScreen";

@@ -6,5 +6,7 @@ const appConfig = JSON.parse(JSON.stringify(expo).replaceAll('"./', '"../'));
 module.exports = {
   ...appConfig,
   platforms: [...appConfig.platforms, "web"],
+  // The type check generates the route types from the app itself.
+  experiments: { ...appConfig.experiments, typedRoutes: false },
   web: { output: "single", favicon: appConfig.icon },
 };

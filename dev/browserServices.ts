@@ -1,7 +1,7 @@
 import type { CatalogueRepository } from "@/data/repository";
 import type { AppServices, PickedFile } from "@/data/services";
 import type { CatalogueSnapshot } from "@/domain/catalogue";
-import type { ExportFile } from "@/domain/exportFile";
+import type { ExportFile } from "@/domain/transfer/exportFile";
 import { openDatabase } from "@/platform/database";
 import { openSqliteRepository } from "@/storage/sqliteRepository";
 import { injectFault } from "./faults";

@@ -1,1 +1,1 @@
-export { CablesScreen as default } from "@/cables/list/CablesScreen";
+export { CablesScreen as default } from "@/screens/cables/list/CablesScreen";

@@ -1,1 +1,1 @@
-export { InsightsScreen as default } from "@/insights/InsightsScreen";
+export { InsightsScreen as default } from "@/screens/insights/InsightsScreen";

@@ -1,1 +1,1 @@
-export { LocationsScreen as default } from "@/locations/LocationsScreen";
+export { LocationsScreen as default } from "@/screens/locations/LocationsScreen";

@@ -1,1 +1,1 @@
-export { NewCableScreen as default } from "@/cables/form/NewCableScreen";
+export { NewCableScreen as default } from "@/screens/cables/form/NewCableScreen";

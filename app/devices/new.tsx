@@ -1,1 +1,1 @@
-export { NewDeviceScreen as default } from "@/devices/DeviceFormScreens";
+export { NewDeviceScreen as default } from "@/screens/devices/DeviceFormScreens";

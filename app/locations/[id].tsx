@@ -1,1 +1,1 @@
-export { LocationCablesScreen as default } from "@/cables/LocationCablesScreen";
+export { LocationCablesScreen as default } from "@/screens/locations/LocationCablesScreen";

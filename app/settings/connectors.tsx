@@ -1,1 +1,1 @@
-export { CustomConnectorsScreen as default } from "@/connectors/CustomConnectorsScreen";
+export { CustomConnectorsScreen as default } from "@/screens/settings/CustomConnectorsScreen";

@@ -1,5 +1,6 @@
 import type { CatalogueSnapshot } from "@/domain/catalogue";
-import { type CustomConnector, getConnectorRegistry } from "@/domain/connector";
+import type { CustomConnector } from "@/domain/connector/connector";
+import { getConnectorRegistry } from "@/domain/connector/connectorRegistry";
 import {
   type CableSample,
   createSampleCable,

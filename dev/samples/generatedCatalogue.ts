@@ -1,8 +1,9 @@
-import { CONDITIONS, RETIRE_REASONS } from "@/domain/cable";
+import { CONDITIONS, RETIRE_REASONS } from "@/domain/cable/cable";
 import type { CatalogueSnapshot } from "@/domain/catalogue";
-import { COMMON_CONNECTOR_PAIRS } from "@/domain/commonConnectorPairs";
-import { type ConnectorPair, getConnectorRegistry } from "@/domain/connector";
-import { DEVICE_KINDS } from "@/domain/device";
+import { COMMON_CONNECTOR_PAIRS } from "@/domain/compatibility/commonConnectorPairs";
+import type { ConnectorPair } from "@/domain/connector/connector";
+import { getConnectorRegistry } from "@/domain/connector/connectorRegistry";
+import { DEVICE_KINDS } from "@/domain/device/device";
 import { CABLE_COLOURS } from "@/theme/cableColours";
 import { createSampleCable, createSampleDevice, createSampleLocation } from "./sampleRecords";
 

@@ -1,8 +1,9 @@
-import { type Cable, createCable } from "@/domain/cable";
-import { applyDefaultFields } from "@/domain/cableForm";
-import type { ConnectorKey, ConnectorRegistry } from "@/domain/connector";
-import type { Device, DeviceKind } from "@/domain/device";
-import type { Location, LocationKind } from "@/domain/location";
+import { type Cable, createCable } from "@/domain/cable/cable";
+import { applyDefaultFields } from "@/domain/cable/cableForm";
+import type { ConnectorKey } from "@/domain/connector/connector";
+import type { ConnectorRegistry } from "@/domain/connector/connectorRegistry";
+import type { Device, DeviceKind } from "@/domain/device/device";
+import type { Location, LocationKind } from "@/domain/location/location";
 
 const LATEST_TIME_MS = Date.parse("2027-01-03T18:20:00.000Z");
 

@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { BUILT_IN_CONNECTORS } from "@/domain/builtInConnectors";
+import { BUILT_IN_CONNECTORS } from "@/domain/connector/builtInConnectors";
 import { createDemoCatalogue } from "../../dev/samples/demoCatalogue";
 import { createSampleDevice } from "../../dev/samples/sampleRecords";
 import { openSheet } from "../support/actions";

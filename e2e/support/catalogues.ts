@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 import { type CatalogueSnapshot, createCatalogue } from "@/domain/catalogue";
-import { createExportFile } from "@/domain/exportFile";
+import { createExportFile } from "@/domain/transfer/exportFile";
 import { chooseImportFile, getText, pressButton } from "./actions";
 
 export function createImportContent(snapshot: CatalogueSnapshot) {

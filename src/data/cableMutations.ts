@@ -6,7 +6,7 @@ import {
   type Retirement,
   restoreCable,
   retireCable,
-} from "@/domain/cable";
+} from "@/domain/cable/cable";
 import { removeRecord, upsertRecord } from "@/domain/catalogue";
 import { findRecord } from "@/domain/record";
 import { UserError } from "@/domain/userError";

@@ -4,8 +4,8 @@ import {
   type ConnectorKey,
   CUSTOM_KEY_PREFIX,
   type CustomConnector,
-} from "@/domain/connector";
-import { upsertConnector } from "@/domain/connectorUsage";
+} from "@/domain/connector/connector";
+import { upsertConnector } from "@/domain/connector/connectorUsage";
 import { assertRecordLimit, type Mutate, useCatalogueMutation } from "./catalogueMutation";
 
 /** Creates a connector when `key` is undefined. */

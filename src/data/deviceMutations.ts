@@ -1,5 +1,5 @@
 import { removeRecord, upsertRecord } from "@/domain/catalogue";
-import { applyDeviceFields, type Device, type DeviceFields } from "@/domain/device";
+import { applyDeviceFields, type Device, type DeviceFields } from "@/domain/device/device";
 import { findRecord } from "@/domain/record";
 import { assertRecordLimit, type Mutate, useCatalogueMutation } from "./catalogueMutation";
 

@@ -1,5 +1,5 @@
 import { removeLocation, upsertRecord } from "@/domain/catalogue";
-import type { Location, LocationFields } from "@/domain/location";
+import type { Location, LocationFields } from "@/domain/location/location";
 import { findRecord } from "@/domain/record";
 import { assertRecordLimit, type Mutate, useCatalogueMutation } from "./catalogueMutation";
 

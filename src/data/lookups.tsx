@@ -1,8 +1,8 @@
 import { createContext, type ReactElement, type ReactNode, useContext, useMemo } from "react";
 import type { Catalogue } from "@/domain/catalogue";
-import { type ConnectorRegistry, getConnectorRegistry } from "@/domain/connector";
-import type { UnitSystem } from "@/domain/length";
-import type { Location } from "@/domain/location";
+import { type ConnectorRegistry, getConnectorRegistry } from "@/domain/connector/connectorRegistry";
+import type { UnitSystem } from "@/domain/length/length";
+import type { Location } from "@/domain/location/location";
 
 /** What a row needs to display its record. A write to a cable leaves this value unchanged. */
 export interface Lookups {

@@ -1,8 +1,8 @@
-import type { Cable } from "@/domain/cable";
+import type { Cable } from "@/domain/cable/cable";
 import type { CatalogueSnapshot } from "@/domain/catalogue";
-import type { CustomConnector } from "@/domain/connector";
-import type { Device } from "@/domain/device";
-import type { Location } from "@/domain/location";
+import type { CustomConnector } from "@/domain/connector/connector";
+import type { Device } from "@/domain/device/device";
+import type { Location } from "@/domain/location/location";
 import type { Settings, StoredSettings } from "@/domain/settings";
 
 export interface RecordStore<Item> {

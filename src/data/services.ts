@@ -1,6 +1,6 @@
 import { createContext, useContext } from "react";
-import type { ExportFile } from "@/domain/exportFile";
-import type { UnitSystem } from "@/domain/length";
+import type { UnitSystem } from "@/domain/length/length";
+import type { ExportFile } from "@/domain/transfer/exportFile";
 import type { CatalogueRepository } from "./repository";
 
 export interface PickedFile {

@@ -1,5 +1,5 @@
 import { type CatalogueSnapshot, createCatalogue, EMPTY_SNAPSHOT } from "@/domain/catalogue";
-import { createExportFile, type ExportFile } from "@/domain/exportFile";
+import { createExportFile, type ExportFile } from "@/domain/transfer/exportFile";
 import { type Mutate, useCatalogueMutation } from "./catalogueMutation";
 
 /** Builds the export file from storage, after any pending write. */

@@ -1,15 +1,15 @@
-import type { Cable } from "./cable";
-import { pruneFilters } from "./cableFilters";
-import { insertSorted } from "./collections";
+import type { Cable } from "@/domain/cable/cable";
+import { pruneFilters } from "@/domain/cable/cableFilters";
 import {
   type ConnectorKey,
   type CustomConnector,
   compareConnectorsByLabel,
-  getConnectorRegistry,
-} from "./connector";
-import type { Device } from "./device";
-import type { UnitSystem } from "./length";
-import type { Location } from "./location";
+} from "@/domain/connector/connector";
+import { getConnectorRegistry } from "@/domain/connector/connectorRegistry";
+import type { Device } from "@/domain/device/device";
+import type { UnitSystem } from "@/domain/length/length";
+import type { Location } from "@/domain/location/location";
+import { insertSorted } from "./collections";
 import { compareRecordsByName, type NamedRecord } from "./record";
 import { resolveSettings, type Settings, type StoredSettings } from "./settings";
 

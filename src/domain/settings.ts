@@ -1,7 +1,7 @@
 import { z } from "zod";
-import { cableFiltersSchema } from "./cableFilters";
-import { CABLE_SORTS } from "./cableSort";
-import { UNIT_SYSTEMS, type UnitSystem } from "./length";
+import { cableFiltersSchema } from "@/domain/cable/cableFilters";
+import { CABLE_SORTS } from "@/domain/cable/cableSort";
+import { UNIT_SYSTEMS, type UnitSystem } from "@/domain/length/length";
 
 export const settingsSchema = z.object({
   unit: z.enum(UNIT_SYSTEMS),

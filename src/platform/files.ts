@@ -2,7 +2,7 @@ import { Directory, File, Paths } from "expo-file-system";
 import { isAvailableAsync, shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 import type { PickedFile } from "@/data/services";
-import type { ExportFile } from "@/domain/exportFile";
+import type { ExportFile } from "@/domain/transfer/exportFile";
 
 function getExportDirectory(): Directory {
   return new Directory(Paths.cache, "exports");

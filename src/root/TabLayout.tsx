@@ -1,9 +1,9 @@
 import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { AppText } from "@/components/AppText";
-import { Icon, type IconName } from "@/components/Icon";
-import { Touchable } from "@/components/Touchable";
+import { AppText } from "@/components/controls/AppText";
+import { Icon, type IconName } from "@/components/controls/Icon";
+import { Touchable } from "@/components/controls/Touchable";
 import { palette, sizes, spacing } from "@/theme/tokens";
 
 const TABS: readonly {

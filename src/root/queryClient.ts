@@ -1,5 +1,5 @@
 import { MutationCache, QueryClient } from "@tanstack/react-query";
-import { showErrorToast } from "@/components/toast";
+import { showErrorToast } from "@/components/overlay/toast";
 import { getStorageErrorCode } from "@/data/storageError";
 import { UserError } from "@/domain/userError";
 

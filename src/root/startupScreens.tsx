@@ -1,10 +1,10 @@
 import type { ErrorBoundaryProps } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "@/components/Button";
-import { EmptyScreenView } from "@/components/EmptyView";
-import { Logo } from "@/components/Logo";
-import { ScreenFrame } from "@/components/Screen";
+import { Button } from "@/components/controls/Button";
+import { EmptyScreenView } from "@/components/screen/EmptyView";
+import { Logo } from "@/components/screen/Logo";
+import { ScreenFrame } from "@/components/screen/Screen";
 import { getStorageErrorCode, type StorageErrorCode } from "@/data/storageError";
 import { palette } from "@/theme/tokens";
 

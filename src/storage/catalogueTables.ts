@@ -1,5 +1,5 @@
-import { type Cable, cableSchema } from "@/domain/cable";
-import { type CustomConnector, customConnectorSchema } from "@/domain/connector";
+import { type Cable, cableSchema } from "@/domain/cable/cable";
+import { type CustomConnector, customConnectorSchema } from "@/domain/connector/connector";
 import {
   type Device,
   type DeviceRecord,
@@ -7,8 +7,8 @@ import {
   joinDevicePorts,
   type Port,
   portSchema,
-} from "@/domain/device";
-import { type Location, locationSchema } from "@/domain/location";
+} from "@/domain/device/device";
+import { type Location, locationSchema } from "@/domain/location/location";
 import type { StoredSettings } from "@/domain/settings";
 import type { SqlDatabase } from "./sqlDatabase";
 import { createTable, type Table } from "./table";

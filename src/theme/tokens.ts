@@ -1,4 +1,4 @@
-import type { Condition } from "@/domain/cable";
+import type { Condition } from "@/domain/cable/cable";
 
 export const palette = {
   background: "#0F0E0D",

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "expo-router/testing-library";
-import * as cableDescriptions from "@/cables/describeCable";
-import { SEARCH_DEBOUNCE_MS } from "@/cables/useCableSearch";
+import * as cableDescriptions from "@/entities/cable/describeCable";
+import { SEARCH_DEBOUNCE_MS } from "@/entities/cable/useCableSearch";
 import { generateCatalogue } from "../../dev/samples/generatedCatalogue";
 import {
   buildCable,

@@ -1,4 +1,4 @@
-import { MAX_IMPORT_BYTES } from "@/domain/importFile";
+import { MAX_IMPORT_BYTES } from "@/domain/transfer/importFile";
 import {
   buildCatalogue,
   buildHdmiCable,

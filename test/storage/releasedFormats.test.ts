@@ -1,6 +1,6 @@
 import fc from "fast-check";
-import { createExportFile } from "@/domain/exportFile";
-import { parseImportFile } from "@/domain/importFile";
+import { createExportFile } from "@/domain/transfer/exportFile";
+import { parseImportFile } from "@/domain/transfer/importFile";
 import { snapshotArbitrary } from "../support/arbitraries";
 import { buildCatalogue } from "../support/builders";
 import { buildExportDocument, encodeText, readFixture } from "../support/files";

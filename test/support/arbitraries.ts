@@ -1,12 +1,12 @@
 import fc from "fast-check";
-import { BUILT_IN_CONNECTORS } from "@/domain/builtInConnectors";
-import { CONDITIONS, RETIRE_REASONS } from "@/domain/cable";
-import { CABLE_SORTS } from "@/domain/cableSort";
-import { CATEGORIES } from "@/domain/category";
-import { CONNECTOR_FAMILIES } from "@/domain/connector";
-import { DEVICE_KINDS } from "@/domain/device";
-import { UNIT_SYSTEMS } from "@/domain/length";
-import { LOCATION_KINDS } from "@/domain/location";
+import { CONDITIONS, RETIRE_REASONS } from "@/domain/cable/cable";
+import { CABLE_SORTS } from "@/domain/cable/cableSort";
+import { CATEGORIES } from "@/domain/cable/category";
+import { BUILT_IN_CONNECTORS } from "@/domain/connector/builtInConnectors";
+import { CONNECTOR_FAMILIES } from "@/domain/connector/connector";
+import { DEVICE_KINDS } from "@/domain/device/device";
+import { UNIT_SYSTEMS } from "@/domain/length/length";
+import { LOCATION_KINDS } from "@/domain/location/location";
 import { sanitizeText } from "@/domain/text";
 import { buildCable, buildConnector, buildDevice, buildLocation } from "./builders";
 

@@ -1,8 +1,9 @@
-import type { Cable } from "@/domain/cable";
+import type { Cable } from "@/domain/cable/cable";
 import { type CatalogueSnapshot, createCatalogue, EMPTY_SNAPSHOT } from "@/domain/catalogue";
-import { type CustomConnector, getConnectorRegistry } from "@/domain/connector";
-import type { Device } from "@/domain/device";
-import type { Location } from "@/domain/location";
+import type { CustomConnector } from "@/domain/connector/connector";
+import { getConnectorRegistry } from "@/domain/connector/connectorRegistry";
+import type { Device } from "@/domain/device/device";
+import type { Location } from "@/domain/location/location";
 
 export const TIMESTAMP = "2027-01-03T18:20:00.000Z";
 export const BUILT_IN_REGISTRY = getConnectorRegistry([]);

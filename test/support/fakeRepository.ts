@@ -1,7 +1,7 @@
 import type { CatalogueRepository } from "@/data/repository";
 import { StorageError, type StorageErrorCode } from "@/data/storageError";
 import { type CatalogueSnapshot, EMPTY_SNAPSHOT } from "@/domain/catalogue";
-import { CUSTOM_KEY_PREFIX } from "@/domain/connector";
+import { CUSTOM_KEY_PREFIX } from "@/domain/connector/connector";
 
 type Table = "cables" | "connectors" | "devices" | "locations";
 

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 import type { CatalogueSnapshot } from "@/domain/catalogue";
-import { createExportFile } from "@/domain/exportFile";
+import { createExportFile } from "@/domain/transfer/exportFile";
 import { buildCatalogue, TIMESTAMP } from "./builders";
 
 export function readFixture(name: string) {

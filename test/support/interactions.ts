@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 import { Platform } from "react-native";
-import { SEARCH_DEBOUNCE_MS } from "@/cables/useCableSearch";
+import { SEARCH_DEBOUNCE_MS } from "@/entities/cable/useCableSearch";
 import { advanceTime } from "./renderApp";
 
 type Name = string | RegExp;

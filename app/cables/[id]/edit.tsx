@@ -1,1 +1,1 @@
-export { EditCableScreen as default } from "@/cables/form/EditCableScreen";
+export { EditCableScreen as default } from "@/screens/cables/form/EditCableScreen";

@@ -1,1 +1,1 @@
-export { CableCardScreen as default } from "@/cables/card/CableCardScreen";
+export { CableCardScreen as default } from "@/screens/cables/card/CableCardScreen";

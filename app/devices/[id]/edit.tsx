@@ -1,1 +1,1 @@
-export { EditDeviceScreen as default } from "@/devices/DeviceFormScreens";
+export { EditDeviceScreen as default } from "@/screens/devices/DeviceFormScreens";

@@ -1,8 +1,0 @@
-import type { Control } from "react-hook-form";
-import type { CableFields } from "@/domain/cable";
-import type { CableFormValues } from "@/domain/cableForm";
-
-/** The props of every field of the cable form. */
-export interface CableFieldProps {
-  control: Control<CableFormValues, unknown, CableFields>;
-}

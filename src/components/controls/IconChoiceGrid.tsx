@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+import { Grid } from "@/components/list/Grid";
+import { ChoiceTile } from "./ChoiceTile";
+import { Icon, type IconName } from "./Icon";
+
+interface IconChoiceGridProps<Value extends string> {
+  options: readonly Value[];
+  display: Record<Value, { label: string; icon: IconName }>;
+  columnCount: number;
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** A single choice among a few options, as a grid of icon tiles. */
+export function IconChoiceGrid<Value extends string>({
+  options,
+  display,
+  columnCount,
+  value,
+  onChange,
+}: IconChoiceGridProps<Value>): ReactElement {
+  return (
+    <Grid maxColumnCount={columnCount} minCellWidth={59}>
+      {options.map((option) => (
+        <ChoiceTile
+          key={option}
+          label={display[option].label}
+          isSelected={option === value}
+          onPress={() => onChange(option)}
+          renderArtwork={(tone) => <Icon name={display[option].icon} size={24} tone={tone} />}
+        />
+      ))}
+    </Grid>
+  );
+}

@@ -1,0 +1,50 @@
+import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useBottomPadding } from "@/components/screen/Screen";
+import { sizes, spacing } from "@/theme/tokens";
+import { SheetHeader, type SheetHeaderProps } from "./SheetHeader";
+
+interface SheetListProps<Item> extends SheetHeaderProps {
+  searchField: ReactNode;
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  renderItem: (item: Item, index: number) => ReactElement;
+  emptyView: ReactElement;
+}
+
+/** The content of a full-height sheet that holds a virtualized list. */
+export function SheetList<Item>({
+  searchField,
+  items,
+  getKey,
+  renderItem,
+  emptyView,
+  ...headerProps
+}: SheetListProps<Item>): ReactElement {
+  const paddingBottom = useBottomPadding();
+  return (
+    <>
+      <View style={styles.header}>
+        <SheetHeader {...headerProps} />
+        {searchField}
+      </View>
+      <BottomSheetFlatList
+        data={items}
+        keyExtractor={getKey}
+        renderItem={({ item, index }) => renderItem(item, index)}
+        ListEmptyComponent={emptyView}
+        initialNumToRender={10}
+        windowSize={2}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        indicatorStyle="white"
+        contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingBottom }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.xs, paddingHorizontal: sizes.gutter, paddingBottom: spacing.md },
+});

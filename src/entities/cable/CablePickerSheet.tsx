@@ -1,0 +1,46 @@
+import { type ReactElement, useMemo } from "react";
+import { SearchableSheetList } from "@/components/overlay/SearchableSheetList";
+import { Sheet } from "@/components/overlay/Sheet";
+import { useCatalogue } from "@/data/catalogueQuery";
+import { type Cable, isActiveCable } from "@/domain/cable/cable";
+import { CableRow } from "./CableRow";
+import { useCableSearch } from "./useCableSearch";
+
+interface CablePickerProps {
+  selectedId: string | undefined;
+  onSelect: (cable: Cable) => void;
+}
+
+function CablePicker({ selectedId, onSelect }: CablePickerProps): ReactElement {
+  const { cables } = useCatalogue();
+  const activeCables = useMemo(() => cables.filter(isActiveCable), [cables]);
+  const { query, setQuery, results } = useCableSearch(activeCables);
+  return (
+    <SearchableSheetList
+      title="Choose a cable"
+      pluralNoun="cables"
+      query={query}
+      onQueryChange={setQuery}
+      items={results}
+      getKey={(cable) => cable.id}
+      renderRow={(cable) => (
+        <CableRow
+          cable={cable}
+          isSelected={cable.id === selectedId}
+          onPress={() => onSelect(cable)}
+        />
+      )}
+    />
+  );
+}
+
+export function CablePickerSheet({
+  onClose,
+  ...pickerProps
+}: CablePickerProps & { onClose: () => void }): ReactElement {
+  return (
+    <Sheet height="full" onClose={onClose}>
+      <CablePicker {...pickerProps} />
+    </Sheet>
+  );
+}

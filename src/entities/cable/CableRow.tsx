@@ -1,0 +1,44 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { Badge } from "@/components/controls/Badge";
+import { ListRow, type ListRowProps } from "@/components/list/ListRow";
+import { useLookups } from "@/data/lookups";
+import type { Cable } from "@/domain/cable/cable";
+import { CableThumbnail } from "./CableThumbnail";
+import { describeCable } from "./describeCable";
+
+type InheritedProps =
+  | "onPress"
+  | "accessory"
+  | "isSelected"
+  | "actionText"
+  | "accessibilityActions"
+  | "onAccessibilityAction";
+
+interface CableRowProps extends Partial<Pick<ListRowProps, InheritedProps>> {
+  cable: Cable;
+}
+
+export function openCableCard(cable: Cable): void {
+  router.navigate(`/cables/${cable.id}`);
+}
+
+/** A cable in any list. Without `onPress`, it opens the Cable card. */
+export function CableRow({
+  cable,
+  onPress = () => openCableCard(cable),
+  ...rowProps
+}: CableRowProps): ReactElement {
+  const { subtitle, badge, label } = describeCable(cable, useLookups());
+  return (
+    <ListRow
+      title={cable.name}
+      subtitle={subtitle}
+      label={label}
+      badge={badge && <Badge {...badge} />}
+      leading={<CableThumbnail endA={cable.endA} endB={cable.endB} colour={cable.colour} />}
+      onPress={onPress}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from "react";
+import { IconButton } from "@/components/controls/IconButton";
+import { useToggleFavourite } from "@/data/cableMutations";
+import { useServices } from "@/data/services";
+import type { Cable } from "@/domain/cable/cable";
+
+interface StarToggleProps {
+  label: string;
+  isFavourite: boolean;
+  variant: "round" | "plain";
+  onToggle: () => void;
+}
+
+export function StarToggle({
+  label,
+  isFavourite,
+  variant,
+  onToggle,
+}: StarToggleProps): ReactElement {
+  const { triggerHaptic } = useServices();
+  const inactiveTone = variant === "round" ? "primary" : "muted";
+  return (
+    <IconButton
+      variant={variant}
+      icon={isFavourite ? "star" : "star-outline"}
+      tone={isFavourite ? "accent" : inactiveTone}
+      label={label}
+      role="checkbox"
+      aria-checked={isFavourite}
+      onPress={() => {
+        triggerHaptic();
+        onToggle();
+      }}
+    />
+  );
+}
+
+/** The star of a stored cable. Pressing it writes at once. */
+export function FavouriteButton({
+  cable,
+  variant = "plain",
+}: {
+  cable: Cable;
+  variant?: StarToggleProps["variant"];
+}): ReactElement {
+  const toggleFavourite = useToggleFavourite();
+  return (
+    <StarToggle
+      label={`Favourite ${cable.name}`}
+      isFavourite={cable.favourite}
+      variant={variant}
+      onToggle={() => toggleFavourite({ id: cable.id })}
+    />
+  );
+}

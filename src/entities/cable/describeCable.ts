@@ -1,0 +1,41 @@
+import type { Lookups } from "@/data/lookups";
+import { type Cable, CONDITION_LABELS, RETIRE_REASON_LABELS } from "@/domain/cable/cable";
+import { formatConnectorPair } from "@/domain/connector/connectorRegistry";
+import { formatLength } from "@/domain/length/length";
+import { formatLocationPath } from "@/domain/location/location";
+import { findCableColour } from "@/theme/cableColours";
+import { conditionTones, type Tone } from "@/theme/tokens";
+
+interface CableDescription {
+  /** The visible line under the name. */
+  subtitle: string;
+  /** The retirement reason, or a condition that needs attention. */
+  badge: { text: string; tone: Tone } | undefined;
+  /** The accessible name, which puts the thumbnail into words. */
+  label: string;
+}
+
+function getBadge({ retiredReason, condition }: Cable): CableDescription["badge"] {
+  if (retiredReason) return { text: RETIRE_REASON_LABELS[retiredReason], tone: "secondary" };
+  if (condition === "new" || condition === "good") return undefined;
+  return { text: CONDITION_LABELS[condition], tone: conditionTones[condition] };
+}
+
+export function describeCable(
+  cable: Cable,
+  { registry, locations, unit }: Lookups,
+): CableDescription {
+  const ends = formatConnectorPair([cable.endA, cable.endB], registry);
+  const length = formatLength(cable.lengthCm, unit);
+  const location = formatLocationPath(locations, cable.locationId);
+  const badge = getBadge(cable);
+  // The thumbnail cannot draw a free-text colour, so the subtitle names it.
+  const freeTextColour = findCableColour(cable.colour) ? "" : cable.colour;
+  return {
+    subtitle: [length, freeTextColour, location].filter(Boolean).join(" · "),
+    badge,
+    label: [cable.name, ends !== cable.name && ends, cable.colour, length, badge?.text, location]
+      .filter(Boolean)
+      .join(", "),
+  };
+}

@@ -1,0 +1,19 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useLookups } from "@/data/lookups";
+import type { DeviceMatch } from "@/domain/compatibility/compatibility";
+import { formatList } from "@/domain/format";
+import { DeviceRow } from "@/entities/device/DeviceRow";
+
+/** A device that a cable fits, with the ports that it fits. */
+export function DeviceMatchRow({ match }: { match: DeviceMatch }): ReactElement {
+  const { registry } = useLookups();
+  const labels = match.connectors.map((key) => registry.getConnector(key).label);
+  return (
+    <DeviceRow
+      device={match.device}
+      description={`${formatList(labels)} ${labels.length === 1 ? "port" : "ports"}`}
+      onPress={() => router.navigate(`/devices/${match.device.id}`)}
+    />
+  );
+}

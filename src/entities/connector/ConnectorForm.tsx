@@ -1,0 +1,83 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactElement, ReactNode } from "react";
+import { useController, useForm } from "react-hook-form";
+import { ChoiceChips } from "@/components/controls/ChoiceChips";
+import { Field } from "@/components/form/Field";
+import { TextField } from "@/components/form/TextField";
+import { useFormSubmit } from "@/components/form/useFormSubmit";
+import { SheetForm } from "@/components/overlay/SheetForm";
+import { useSheetCloseGuard } from "@/components/overlay/sheetContext";
+import { useSaveConnector } from "@/data/connectorMutations";
+import { useLookups } from "@/data/lookups";
+import {
+  CONNECTOR_FAMILIES,
+  CONNECTOR_FAMILY_LABELS,
+  type ConnectorFields,
+  type CustomConnector,
+  MAX_CONNECTOR_LABEL_LENGTH,
+} from "@/domain/connector/connector";
+import { createConnectorFormSchema } from "@/domain/connector/connectorForm";
+
+interface ConnectorFormProps {
+  /** The connector to edit. Without it the form creates one, named `initialLabel` at first. */
+  connector?: CustomConnector;
+  initialLabel?: string;
+  action?: ReactNode;
+  onSaved: (connector: CustomConnector) => void;
+  onCancel: () => void;
+}
+
+/** The sheet content that adds or edits a custom connector. */
+export function ConnectorForm({
+  connector,
+  initialLabel = "",
+  action,
+  onSaved,
+  onCancel,
+}: ConnectorFormProps): ReactElement {
+  const { registry } = useLookups();
+  const saveConnector = useSaveConnector();
+  const form = useForm<ConnectorFields>({
+    resolver: zodResolver(createConnectorFormSchema(registry, connector?.key)),
+    defaultValues: {
+      label: connector?.label ?? initialLabel,
+      family: connector?.family ?? "other",
+    },
+  });
+  const { field: family } = useController({ control: form.control, name: "family" });
+  const submitForm = useFormSubmit(form);
+  useSheetCloseGuard(form.formState.dirtyFields.label === true);
+
+  async function saveFields(fields: ConnectorFields): Promise<boolean> {
+    const savedConnector = await saveConnector({ key: connector?.key, fields });
+    if (savedConnector) onSaved(savedConnector);
+    return savedConnector !== null;
+  }
+
+  return (
+    <SheetForm
+      title={connector ? "Edit connector" : "New connector"}
+      subtitle="It fits only ports with this same connector."
+      action={action}
+      onSave={() => submitForm(saveFields)}
+      onCancel={onCancel}
+    >
+      <TextField
+        control={form.control}
+        name="label"
+        label="Connector name"
+        placeholder="Watch charger, 4-pin LED…"
+        characterLimit={MAX_CONNECTOR_LABEL_LENGTH}
+        hint=""
+      />
+      <Field label="Family">
+        <ChoiceChips
+          options={CONNECTOR_FAMILIES}
+          labels={CONNECTOR_FAMILY_LABELS}
+          value={family.value}
+          onChange={family.onChange}
+        />
+      </Field>
+    </SheetForm>
+  );
+}

@@ -1,0 +1,119 @@
+import { type ReactElement, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/controls/AppText";
+import { Button } from "@/components/controls/Button";
+import { ChoiceTile } from "@/components/controls/ChoiceTile";
+import { TextButton } from "@/components/controls/TextButton";
+import { SearchField } from "@/components/form/SearchField";
+import { Sheet } from "@/components/overlay/Sheet";
+import { SheetList } from "@/components/overlay/SheetList";
+import { EmptyView } from "@/components/screen/EmptyView";
+import { useCatalogue } from "@/data/catalogueQuery";
+import { useLookups } from "@/data/lookups";
+import type { ConnectorKey } from "@/domain/connector/connector";
+import { findRecentConnectors } from "@/domain/connector/connectorUsage";
+import { spacing } from "@/theme/tokens";
+import { ConnectorForm } from "./ConnectorForm";
+import { ConnectorGlyph } from "./ConnectorGlyph";
+import { buildPickerRows, PICKER_COLUMN_COUNT, type PickerRow } from "./pickerRows";
+
+interface ConnectorPickerProps {
+  title: string;
+  detail?: string;
+  /** "port" omits the connectors that no device has as a port. */
+  target: "cable-end" | "port";
+  selectedKey?: ConnectorKey;
+  onSelect: (key: ConnectorKey) => void;
+}
+
+function ConnectorPicker({
+  title,
+  detail,
+  target,
+  selectedKey,
+  onSelect,
+}: ConnectorPickerProps): ReactElement {
+  const { cables } = useCatalogue();
+  const { registry } = useLookups();
+  const [query, setQuery] = useState("");
+  const [isCreating, setIsCreating] = useState(false);
+  const recentKeys = useMemo(() => findRecentConnectors(cables), [cables]);
+
+  if (isCreating) {
+    return (
+      <ConnectorForm
+        initialLabel={query.trim()}
+        onSaved={({ key }) => onSelect(key)}
+        onCancel={() => setIsCreating(false)}
+      />
+    );
+  }
+
+  function renderRow({ heading, connectors }: PickerRow): ReactElement {
+    return (
+      <View testID="list-row">
+        {heading !== undefined && (
+          <AppText variant="label" tone="secondary" role="heading" style={styles.heading}>
+            {heading}
+          </AppText>
+        )}
+        <View style={styles.tiles}>
+          {connectors.map(({ key, label }) => (
+            <View key={key} style={styles.cell}>
+              <ChoiceTile
+                label={label}
+                isSelected={key === selectedKey}
+                onPress={() => onSelect(key)}
+                renderArtwork={(tone) => (
+                  <ConnectorGlyph connectorKey={key} size={42} tone={tone} />
+                )}
+              />
+            </View>
+          ))}
+        </View>
+      </View>
+    );
+  }
+
+  const connectors = registry.definitions.filter(
+    (connector) => target === "cable-end" || connector.isPortType,
+  );
+  return (
+    <SheetList
+      title={title}
+      detail={detail}
+      action={<TextButton text="Add your own" onPress={() => setIsCreating(true)} />}
+      searchField={<SearchField label="Search connectors" value={query} onChangeText={setQuery} />}
+      items={buildPickerRows(connectors, recentKeys, query)}
+      getKey={(row) => row.key}
+      renderItem={renderRow}
+      emptyView={
+        <EmptyView
+          illustration="search-outline"
+          title="No connectors match"
+          message="Try another name, or add your own."
+        >
+          <Button label="Add this connector" icon="add" onPress={() => setIsCreating(true)} />
+        </EmptyView>
+      }
+    />
+  );
+}
+
+/** A new `title` starts a new choice in the same sheet, with an empty search. */
+export function ConnectorPickerSheet({
+  onClose,
+  ...pickerProps
+}: ConnectorPickerProps & { onClose: () => void }): ReactElement {
+  return (
+    <Sheet height="full" onClose={onClose}>
+      <ConnectorPicker key={pickerProps.title} {...pickerProps} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  tiles: { flexDirection: "row", marginHorizontal: -spacing.xs },
+  cell: { width: `${100 / PICKER_COLUMN_COUNT}%`, padding: spacing.xs },
+});

@@ -1,0 +1,66 @@
+import { type ReactElement, useMemo, useState } from "react";
+import { TextButton } from "@/components/controls/TextButton";
+import { SearchableSheetList } from "@/components/overlay/SearchableSheetList";
+import { Sheet } from "@/components/overlay/Sheet";
+import { useLookups } from "@/data/lookups";
+import { formatLocationPath, listLocationsByRoom } from "@/domain/location/location";
+import { UNASSIGNED_ID } from "@/domain/record";
+import { searchItems } from "@/domain/search/searchText";
+import { LocationForm } from "./LocationForm";
+import { LocationRow } from "./LocationRow";
+
+/** A null id is Unassigned. */
+interface LocationPickerProps {
+  title: string;
+  selectedId: string | null;
+  onSelect: (locationId: string | null) => void;
+}
+
+function LocationPicker({ title, selectedId, onSelect }: LocationPickerProps): ReactElement {
+  const { locations } = useLookups();
+  const [query, setQuery] = useState("");
+  const [isCreating, setIsCreating] = useState(false);
+  const locationIds = useMemo(
+    () => [null, ...listLocationsByRoom(locations).map(({ id }) => id)],
+    [locations],
+  );
+
+  if (isCreating) {
+    return (
+      <LocationForm
+        initialName={query.trim()}
+        onCancel={() => setIsCreating(false)}
+        onSaved={({ id }) => {
+          // The list returns, so that the new location can be chosen again if `onSelect` fails.
+          setIsCreating(false);
+          onSelect(id);
+        }}
+      />
+    );
+  }
+  return (
+    <SearchableSheetList
+      title={title}
+      action={<TextButton text="New location" onPress={() => setIsCreating(true)} />}
+      pluralNoun="locations"
+      query={query}
+      onQueryChange={setQuery}
+      items={searchItems(locationIds, query, (id) => formatLocationPath(locations, id))}
+      getKey={(id) => id ?? UNASSIGNED_ID}
+      renderRow={(id) => (
+        <LocationRow locationId={id} isSelected={id === selectedId} onPress={() => onSelect(id)} />
+      )}
+    />
+  );
+}
+
+export function LocationPickerSheet({
+  onClose,
+  ...pickerProps
+}: LocationPickerProps & { onClose: () => void }): ReactElement {
+  return (
+    <Sheet height="full" onClose={onClose}>
+      <LocationPicker {...pickerProps} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,104 @@
+import { router } from "expo-router";
+import { type ReactElement, useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/controls/AppText";
+import { Badge } from "@/components/controls/Badge";
+import { IconButton } from "@/components/controls/IconButton";
+import { NotFoundScreen } from "@/components/screen/NotFoundScreen";
+import { StackScreen, useBottomPadding } from "@/components/screen/Screen";
+import { ScrollContent } from "@/components/screen/ScrollContent";
+import { useRouteParam } from "@/components/screen/useRouteParam";
+import { useMarkCableViewed } from "@/data/cableMutations";
+import { useCatalogue } from "@/data/catalogueQuery";
+import { useLookups } from "@/data/lookups";
+import { type Cable, CONDITION_LABELS, isActiveCable } from "@/domain/cable/cable";
+import { CATEGORY_LABELS } from "@/domain/cable/category";
+import type { Device } from "@/domain/device/device";
+import { formatDetailedLength } from "@/domain/length/length";
+import { findRecord } from "@/domain/record";
+import { CableDiagram } from "@/entities/cable/CableDiagram";
+import { FavouriteButton } from "@/entities/cable/FavouriteButton";
+import { conditionTones, spacing } from "@/theme/tokens";
+import { CableActions } from "./CableActions";
+import { CableDetails } from "./CableDetails";
+import { FitsSection } from "./FitsSection";
+import { RetirementSection } from "./RetirementSection";
+
+function CableCard({ cable, devices }: { cable: Cable; devices: readonly Device[] }): ReactElement {
+  const { unit } = useLookups();
+  const bottomPadding = useBottomPadding();
+  const markCableViewed = useMarkCableViewed();
+
+  useEffect(() => {
+    markCableViewed({ id: cable.id });
+  }, [cable.id, markCableViewed]);
+
+  const actions = (
+    <>
+      <FavouriteButton cable={cable} variant="round" />
+      <IconButton
+        icon="create-outline"
+        label="Edit cable"
+        onPress={() => router.navigate(`/cables/${cable.id}/edit`)}
+      />
+    </>
+  );
+  return (
+    <StackScreen actions={actions}>
+      <ScrollContent bottomPadding={bottomPadding}>
+        <View style={styles.heading}>
+          <AppText variant="title" role="heading">
+            {cable.name}
+          </AppText>
+          <View style={styles.summary}>
+            {!isActiveCable(cable) && <Badge text="Retired" />}
+            <Badge
+              text={CONDITION_LABELS[cable.condition]}
+              tone={conditionTones[cable.condition]}
+            />
+            <AppText variant="caption" tone="muted">
+              {[CATEGORY_LABELS[cable.category], cable.purpose].filter(Boolean).join(" · ")}
+            </AppText>
+          </View>
+        </View>
+        <CableDiagram
+          endA={cable.endA}
+          endB={cable.endB}
+          colour={cable.colour}
+          caption={
+            <AppText variant="label" tone="muted" align="center" style={styles.length}>
+              {formatDetailedLength(cable.lengthCm, unit)}
+            </AppText>
+          }
+        />
+        <View>
+          <CableActions cable={cable} />
+          {isActiveCable(cable) ? (
+            <FitsSection cable={cable} devices={devices} />
+          ) : (
+            <RetirementSection cable={cable} />
+          )}
+          <CableDetails cable={cable} />
+        </View>
+      </ScrollContent>
+    </StackScreen>
+  );
+}
+
+export function CableCardScreen(): ReactElement {
+  const { cables, devices } = useCatalogue();
+  const cable = findRecord(cables, useRouteParam("id"));
+  return cable ? <CableCard cable={cable} devices={devices} /> : <NotFoundScreen subject="Cable" />;
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xs },
+  length: { paddingVertical: spacing.md },
+  summary: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+});

@@ -1,0 +1,25 @@
+import type { ReactElement } from "react";
+import { NotFoundScreen } from "@/components/screen/NotFoundScreen";
+import { useRouteParam } from "@/components/screen/useRouteParam";
+import { useEditCable } from "@/data/cableMutations";
+import { useCatalogue } from "@/data/catalogueQuery";
+import { useLookups } from "@/data/lookups";
+import { createPrefilledCableForm } from "@/domain/cable/cableForm";
+import { findRecord } from "@/domain/record";
+import { CableForm } from "./CableForm";
+
+export function EditCableScreen(): ReactElement {
+  const cable = findRecord(useCatalogue().cables, useRouteParam("id"));
+  const { registry, unit } = useLookups();
+  const editCable = useEditCable();
+
+  if (!cable) return <NotFoundScreen subject="Cable" />;
+  return (
+    <CableForm
+      title="Edit cable"
+      initialValues={createPrefilledCableForm(cable, registry, unit)}
+      sourceLengthCm={cable.lengthCm}
+      saveCable={(fields) => editCable({ id: cable.id, fields })}
+    />
+  );
+}

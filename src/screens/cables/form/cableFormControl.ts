@@ -1,0 +1,8 @@
+import type { Control } from "react-hook-form";
+import type { CableFields } from "@/domain/cable/cable";
+import type { CableFormValues } from "@/domain/cable/cableForm";
+
+/** The props of every field of the cable form. */
+export interface CableFieldProps {
+  control: Control<CableFormValues, unknown, CableFields>;
+}

@@ -1,0 +1,70 @@
+import { memo, type ReactElement, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/controls/AppText";
+import { FLOATING_BUTTON_CLEARANCE } from "@/components/controls/FloatingButton";
+import { SectionedList } from "@/components/list/SectionedList";
+import { type Cable, isActiveCable } from "@/domain/cable/cable";
+import type { CableSort } from "@/domain/cable/cableSort";
+import { formatCount } from "@/domain/format";
+import { DeleteCableDialog } from "@/entities/cable/DeleteCableDialog";
+import { RetireSheet } from "@/entities/cable/RetireSheet";
+import { spacing } from "@/theme/tokens";
+import { SORT_DISPLAY } from "./SortSheet";
+import { SwipeableCableRow } from "./SwipeableCableRow";
+
+interface CableResultsProps {
+  cables: readonly Cable[];
+  sort: CableSort;
+  /** Identifies the search, filters and order. The list returns to its top when it changes. */
+  scrollResetKey: string;
+}
+
+/** Memoized, so that typing in the search field does not render the list. */
+export const CableResults = memo(function CableResults({
+  cables,
+  sort,
+  scrollResetKey,
+}: CableResultsProps): ReactElement {
+  const [swipedCable, setSwipedCable] = useState<Cable | null>(null);
+  const sections = useMemo(() => [{ key: "cables", rows: cables }], [cables]);
+  const closeOverlay = (): void => setSwipedCable(null);
+
+  const summary = (
+    <View style={styles.summary}>
+      <AppText variant="caption" tone="muted" aria-live="polite">
+        {formatCount(cables.length, "cable")}
+      </AppText>
+      <AppText variant="caption" tone="muted">
+        {SORT_DISPLAY[sort].label}
+      </AppText>
+    </View>
+  );
+  return (
+    <>
+      <SectionedList
+        sections={sections}
+        header={summary}
+        getRowKey={(cable) => cable.id}
+        renderRow={(cable) => <SwipeableCableRow cable={cable} onSwipe={setSwipedCable} />}
+        bottomPadding={FLOATING_BUTTON_CLEARANCE}
+        scrollResetKey={scrollResetKey}
+      />
+      {swipedCable &&
+        (isActiveCable(swipedCable) ? (
+          <RetireSheet cable={swipedCable} onClose={closeOverlay} />
+        ) : (
+          <DeleteCableDialog cable={swipedCable} onDeleted={closeOverlay} onClose={closeOverlay} />
+        ))}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: "row",
+    justifyContent: "space-between",
+    gap: spacing.md,
+    paddingTop: spacing.sm + 2,
+    paddingBottom: spacing.sm,
+  },
+});

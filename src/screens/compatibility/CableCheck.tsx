@@ -1,0 +1,109 @@
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/controls/Button";
+import { RowCard } from "@/components/list/Card";
+import { SectionedList } from "@/components/list/SectionedList";
+import { SectionHeader } from "@/components/list/SectionHeader";
+import { EmptyScreenView } from "@/components/screen/EmptyView";
+import { MissingNotice } from "@/components/screen/Note";
+import { useBottomPadding } from "@/components/screen/Screen";
+import { useCatalogue } from "@/data/catalogueQuery";
+import { useLookups } from "@/data/lookups";
+import type { Cable } from "@/domain/cable/cable";
+import {
+  findCompatibleDevices,
+  findUnmatchedEnds,
+  needsPowerCheck,
+} from "@/domain/compatibility/compatibility";
+import { formatCount } from "@/domain/format";
+import { CablePickerSheet } from "@/entities/cable/CablePickerSheet";
+import { CableRow } from "@/entities/cable/CableRow";
+import { CableIllustration } from "@/entities/cable/CableThumbnail";
+import { DeviceMatchRow } from "@/entities/compatibility/DeviceMatchRow";
+import { FitFootnote } from "@/entities/compatibility/FitFootnote";
+import { spacing } from "@/theme/tokens";
+
+function CableMatches({
+  cable,
+  onPickCable,
+}: {
+  cable: Cable;
+  onPickCable: () => void;
+}): ReactElement {
+  const { devices } = useCatalogue();
+  const { registry } = useLookups();
+  const bottomPadding = useBottomPadding();
+  const matches = findCompatibleDevices(cable, devices);
+  const notices = findUnmatchedEnds(cable, matches, registry).map(
+    (end) => `The ${registry.getConnector(end).label} end fits none of your devices`,
+  );
+  if (matches.length === 0 && notices.length === 0) notices.push("Neither end plugs into a device");
+
+  const header = (
+    <View>
+      <RowCard>
+        <CableRow cable={cable} actionText="Change" onPress={onPickCable} />
+      </RowCard>
+      <SectionHeader title="Fits" detail={formatCount(matches.length, "device")} />
+      {notices.map((text) => (
+        <View key={text} style={styles.notice}>
+          <MissingNotice text={text} />
+        </View>
+      ))}
+    </View>
+  );
+  return (
+    <SectionedList
+      sections={[{ key: "devices", rows: matches }]}
+      header={header}
+      footer={
+        matches.length > 0 ? (
+          <FitFootnote
+            hasPowerWarning={matches.some((match) => needsPowerCheck(match.connectors))}
+          />
+        ) : undefined
+      }
+      getRowKey={(match) => match.device.id}
+      renderRow={(match) => <DeviceMatchRow match={match} />}
+      bottomPadding={bottomPadding}
+    />
+  );
+}
+
+/** The "By cable" mode: the devices that one cable fits. */
+export function CableCheck({ cable }: { cable: Cable | undefined }): ReactElement {
+  const [isPicking, setIsPicking] = useState(false);
+
+  function selectCable({ id }: Cable): void {
+    setIsPicking(false);
+    router.setParams({ cableId: id });
+  }
+
+  return (
+    <>
+      {cable ? (
+        <CableMatches cable={cable} onPickCable={() => setIsPicking(true)} />
+      ) : (
+        <EmptyScreenView
+          illustration={<CableIllustration />}
+          title="What is this one for?"
+          message="Choose a cable to see which of your devices it fits."
+        >
+          <Button label="Choose a cable" onPress={() => setIsPicking(true)} />
+        </EmptyScreenView>
+      )}
+      {isPicking && (
+        <CablePickerSheet
+          selectedId={cable?.id}
+          onSelect={selectCable}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingBottom: spacing.md },
+});

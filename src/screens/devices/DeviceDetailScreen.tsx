@@ -1,0 +1,98 @@
+import { router } from "expo-router";
+import { type ReactElement, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/controls/AppText";
+import { Button } from "@/components/controls/Button";
+import { IconButton } from "@/components/controls/IconButton";
+import type { SectionedListHandle } from "@/components/list/SectionedList";
+import { NotFoundScreen } from "@/components/screen/NotFoundScreen";
+import { ScreenFooter, StackScreen } from "@/components/screen/Screen";
+import { ScreenHeading } from "@/components/screen/ScreenHeading";
+import { ScrollContent } from "@/components/screen/ScrollContent";
+import { useRouteParam } from "@/components/screen/useRouteParam";
+import { useCatalogue } from "@/data/catalogueQuery";
+import type { Device } from "@/domain/device/device";
+import { findRecord } from "@/domain/record";
+import { DevicePickerSheet } from "@/entities/compatibility/DevicePickerSheet";
+import { NoPortsView } from "@/entities/compatibility/NoPortsView";
+import { PortResults } from "@/entities/compatibility/PortResults";
+import { usePortMatches } from "@/entities/compatibility/usePortMatches";
+import { DEVICE_KIND_DISPLAY, describeDevice } from "@/entities/device/deviceKinds";
+import { spacing } from "@/theme/tokens";
+import { PortTiles } from "./PortTiles";
+
+function DeviceDetail({ device }: { device: Device }): ReactElement {
+  const matches = usePortMatches(device);
+  const listRef = useRef<SectionedListHandle>(null);
+  const [isPicking, setIsPicking] = useState(false);
+
+  function openLinkCheck(otherDevice: Device): void {
+    setIsPicking(false);
+    router.navigate({
+      pathname: "/compatibility",
+      params: { deviceId: device.id, otherDeviceId: otherDevice.id },
+    });
+  }
+
+  const header = (
+    <View>
+      <ScreenHeading
+        icon={DEVICE_KIND_DISPLAY[device.kind].icon}
+        title={device.name}
+        subtitle={describeDevice(device)}
+      />
+      {device.notes !== "" && (
+        <AppText tone="secondary" selectable style={styles.notes}>
+          {device.notes}
+        </AppText>
+      )}
+      <PortTiles matches={matches} onSelect={(key) => listRef.current?.scrollToSection(key)} />
+    </View>
+  );
+
+  return (
+    <StackScreen
+      actions={
+        <IconButton
+          icon="create-outline"
+          label="Edit device"
+          onPress={() => router.navigate(`/devices/${device.id}/edit`)}
+        />
+      }
+    >
+      {matches.length === 0 ? (
+        <ScrollContent>
+          {header}
+          <NoPortsView device={device} />
+        </ScrollContent>
+      ) : (
+        <>
+          <PortResults ref={listRef} matches={matches} header={header} />
+          <ScreenFooter>
+            <Button
+              label="Connect to another device"
+              icon="git-compare-outline"
+              onPress={() => setIsPicking(true)}
+            />
+          </ScreenFooter>
+        </>
+      )}
+      {isPicking && (
+        <DevicePickerSheet
+          firstDevice={device}
+          onSelect={openLinkCheck}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </StackScreen>
+  );
+}
+
+export function DeviceDetailScreen(): ReactElement {
+  const device = findRecord(useCatalogue().devices, useRouteParam("id"));
+  return device ? <DeviceDetail device={device} /> : <NotFoundScreen subject="Device" />;
+}
+
+const styles = StyleSheet.create({
+  notes: { paddingBottom: spacing.lg },
+});

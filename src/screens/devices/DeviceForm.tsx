@@ -1,0 +1,127 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { useController, useForm } from "react-hook-form";
+import { View } from "react-native";
+import { AppText } from "@/components/controls/AppText";
+import { Button } from "@/components/controls/Button";
+import { IconChoiceGrid } from "@/components/controls/IconChoiceGrid";
+import { Field } from "@/components/form/Field";
+import { FormScreen } from "@/components/form/FormScreen";
+import { TextField } from "@/components/form/TextField";
+import { useFormScroll } from "@/components/form/useFormScroll";
+import { useFormSubmit } from "@/components/form/useFormSubmit";
+import { useUnsavedChangesGuard } from "@/components/form/useUnsavedChangesGuard";
+import { ConfirmDialog } from "@/components/overlay/Dialog";
+import { showSuccessToast } from "@/components/overlay/toast";
+import { navigateBack } from "@/components/screen/navigation";
+import { useCatalogue } from "@/data/catalogueQuery";
+import { useDeleteDevice, useSaveDevice } from "@/data/deviceMutations";
+import {
+  createDeviceFormSchema,
+  DEVICE_KINDS,
+  type Device,
+  type DeviceFields,
+  MAX_DEVICE_NAME_LENGTH,
+} from "@/domain/device/device";
+import { MAX_NOTES_LENGTH } from "@/domain/record";
+import { DEVICE_KIND_DISPLAY } from "@/entities/device/deviceKinds";
+import { PortsField } from "./PortsField";
+
+function getInitialValues(device: Device | undefined): DeviceFields {
+  if (!device) return { name: "", kind: "phone", notes: "", ports: [] };
+  const ports = device.ports.map(({ connector, count }) => ({ connector, count }));
+  return { name: device.name, kind: device.kind, notes: device.notes, ports };
+}
+
+/** Edits `device`, or creates a device when it is undefined. */
+export function DeviceForm({ device }: { device?: Device }): ReactElement {
+  const { devices } = useCatalogue();
+  const saveDevice = useSaveDevice();
+  const deleteDevice = useDeleteDevice();
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  const form = useForm<DeviceFields>({
+    resolver: zodResolver(createDeviceFormSchema(devices, device?.id)),
+    defaultValues: getInitialValues(device),
+  });
+  const { field: kind } = useController({ control: form.control, name: "kind" });
+  const { field: ports } = useController({ control: form.control, name: "ports" });
+  const scroll = useFormScroll();
+  const submitForm = useFormSubmit(form, scroll.scrollToFirstError);
+  const { discardDialog, leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
+
+  async function saveFields(fields: DeviceFields): Promise<boolean> {
+    if (!(await saveDevice({ id: device?.id, fields }))) return false;
+    showSuccessToast("Device saved");
+    leaveScreen(navigateBack);
+    return true;
+  }
+
+  async function confirmDelete(id: string): Promise<boolean> {
+    if (!(await deleteDevice(id))) return false;
+    showSuccessToast("Device deleted");
+    setIsDeleting(false);
+    leaveScreen(() => router.dismissTo("/devices"));
+    return true;
+  }
+
+  return (
+    <FormScreen
+      title={device ? "Edit device" : "Add device"}
+      scroll={scroll}
+      footer={<Button label="Save" onPress={() => submitForm(saveFields)} />}
+    >
+      <TextField
+        control={form.control}
+        name="name"
+        label="Name"
+        placeholder="Work laptop, Lounge TV…"
+        characterLimit={MAX_DEVICE_NAME_LENGTH}
+        hint=""
+      />
+      <Field label="Kind">
+        <IconChoiceGrid
+          options={DEVICE_KINDS}
+          display={DEVICE_KIND_DISPLAY}
+          columnCount={4}
+          value={kind.value}
+          onChange={kind.onChange}
+        />
+        <AppText variant="caption" tone="muted">
+          TVs, monitors and chargers go under Other.
+        </AppText>
+      </Field>
+      <PortsField kind={kind.value} ports={ports.value} onChange={ports.onChange} />
+      <View onLayout={scroll.trackField("notes")}>
+        <TextField
+          control={form.control}
+          name="notes"
+          label="Notes"
+          placeholder="Model, charger wattage…"
+          characterLimit={MAX_NOTES_LENGTH}
+          hint="Optional"
+          multiline
+        />
+      </View>
+      {device && (
+        <Button
+          variant="destructive"
+          icon="trash-outline"
+          label="Delete device"
+          onPress={() => setIsDeleting(true)}
+        />
+      )}
+      {device && isDeleting && (
+        <ConfirmDialog
+          title={`Delete ${device.name}?`}
+          message="The device and its ports will be removed. Your cables stay as they are."
+          confirmLabel="Delete"
+          onClose={() => setIsDeleting(false)}
+          onConfirm={() => confirmDelete(device.id)}
+        />
+      )}
+      {discardDialog}
+    </FormScreen>
+  );
+}

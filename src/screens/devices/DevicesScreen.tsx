@@ -1,0 +1,137 @@
+import { router } from "expo-router";
+import { type ReactElement, useMemo } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { AppText } from "@/components/controls/AppText";
+import { Button } from "@/components/controls/Button";
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "@/components/controls/FloatingButton";
+import { Icon } from "@/components/controls/Icon";
+import { SELECTED_SURFACE } from "@/components/controls/selectionStyle";
+import { Touchable } from "@/components/controls/Touchable";
+import { type ListSection, SectionedList } from "@/components/list/SectionedList";
+import { SectionHeader } from "@/components/list/SectionHeader";
+import { EmptyScreenView } from "@/components/screen/EmptyView";
+import { TabScreen } from "@/components/screen/Screen";
+import { useCatalogue } from "@/data/catalogueQuery";
+import type { Cable } from "@/domain/cable/cable";
+import { groupItems } from "@/domain/collections";
+import { countPortsWithoutCable } from "@/domain/compatibility/compatibility";
+import { countPorts, DEVICE_KINDS, type Device } from "@/domain/device/device";
+import { formatCount, formatInteger } from "@/domain/format";
+import { ConnectorGlyph } from "@/entities/connector/ConnectorGlyph";
+import { DeviceRow } from "@/entities/device/DeviceRow";
+import { DEVICE_KIND_DISPLAY } from "@/entities/device/deviceKinds";
+import { openDeviceForm } from "@/entities/device/deviceNavigation";
+import { cornerRadius, sizes, spacing } from "@/theme/tokens";
+
+const MAX_GLYPH_COUNT = 3;
+// In a narrower window, or with larger text, the glyphs would squeeze the name.
+const MIN_WIDTH_FOR_GLYPHS = 360;
+
+function buildSections(devices: readonly Device[]): ListSection<Device>[] {
+  const devicesByKind = groupItems(devices, (device) => device.kind);
+  return DEVICE_KINDS.flatMap((kind) => {
+    const rows = devicesByKind.get(kind);
+    if (!rows) return [];
+    const header = (
+      <SectionHeader
+        title={DEVICE_KIND_DISPLAY[kind].groupTitle}
+        detail={formatInteger(rows.length)}
+      />
+    );
+    return { key: kind, header, rows };
+  });
+}
+
+function DeviceSummaryRow({
+  device,
+  cables,
+}: {
+  device: Device;
+  cables: readonly Cable[];
+}): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const glyphCount = width / fontScale >= MIN_WIDTH_FOR_GLYPHS ? MAX_GLYPH_COUNT : 0;
+  const portText = formatCount(countPorts(device.ports), "port");
+  const missingCount = countPortsWithoutCable(cables, device);
+  const missingText = `${formatInteger(missingCount)} without a cable`;
+  return (
+    <DeviceRow
+      device={device}
+      description={missingCount > 0 ? `${portText}, ${missingText}` : portText}
+      subtitle={
+        missingCount > 0 ? (
+          <>
+            {portText} ·{" "}
+            <AppText variant="caption" tone="warning">
+              {missingText}
+            </AppText>
+          </>
+        ) : undefined
+      }
+      trailing={
+        <View style={styles.glyphs}>
+          {device.ports.slice(0, glyphCount).map(({ id, connector }) => (
+            <ConnectorGlyph key={id} connectorKey={connector} size={20} tone="muted" />
+          ))}
+        </View>
+      }
+      onPress={() => router.navigate(`/devices/${device.id}`)}
+    />
+  );
+}
+
+export function DevicesScreen(): ReactElement {
+  const { cables, devices } = useCatalogue();
+  const sections = useMemo(() => buildSections(devices), [devices]);
+
+  const checkButton = (
+    <Touchable
+      label="Check fit"
+      onPress={() => router.navigate("/compatibility")}
+      style={styles.checkButton}
+    >
+      <Icon name="git-compare-outline" size={18} tone="accent" />
+      <AppText variant="action" tone="accent" maxFontSizeMultiplier={1.3}>
+        Check fit
+      </AppText>
+    </Touchable>
+  );
+
+  return (
+    <TabScreen title="Devices" actions={checkButton}>
+      {devices.length === 0 ? (
+        <EmptyScreenView
+          illustration="laptop-outline"
+          title="No devices yet"
+          message="Add a device and its ports to see which of your cables fit it."
+        >
+          <Button label="Add device" icon="add" onPress={openDeviceForm} />
+        </EmptyScreenView>
+      ) : (
+        <>
+          <SectionedList
+            sections={sections}
+            getRowKey={(device) => device.id}
+            renderRow={(device) => <DeviceSummaryRow device={device} cables={cables} />}
+            bottomPadding={FLOATING_BUTTON_CLEARANCE}
+          />
+          <FloatingButton label="Add device" onPress={openDeviceForm} />
+        </>
+      )}
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  glyphs: { flexDirection: "row", gap: spacing.xs, marginHorizontal: -spacing.xs },
+  checkButton: {
+    ...SELECTED_SURFACE,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs + 2,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md + 2,
+    borderRadius: cornerRadius.pill,
+    borderWidth: 1,
+  },
+});

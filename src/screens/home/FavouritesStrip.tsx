@@ -1,0 +1,63 @@
+import { memo, type ReactElement } from "react";
+import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
+import { AppText } from "@/components/controls/AppText";
+import { Touchable } from "@/components/controls/Touchable";
+import { Card } from "@/components/list/Card";
+import { SectionHeader } from "@/components/list/SectionHeader";
+import { useLookups } from "@/data/lookups";
+import type { Cable } from "@/domain/cable/cable";
+import { formatLocationPath } from "@/domain/location/location";
+import { openCableCard } from "@/entities/cable/CableRow";
+import { CableThumbnail } from "@/entities/cable/CableThumbnail";
+import { describeCable } from "@/entities/cable/describeCable";
+import { sizes, spacing } from "@/theme/tokens";
+
+const CARD_WIDTH = 148;
+
+const FavouriteCard = memo(function FavouriteCard({ cable }: { cable: Cable }): ReactElement {
+  const lookups = useLookups();
+  const width = CARD_WIDTH * Math.min(useWindowDimensions().fontScale, 1.6);
+  return (
+    <Touchable
+      testID="list-row"
+      label={`Favourite: ${describeCable(cable, lookups).label}`}
+      onPress={() => openCableCard(cable)}
+    >
+      <Card style={[styles.card, { width }]}>
+        <CableThumbnail endA={cable.endA} endB={cable.endB} colour={cable.colour} />
+        <AppText variant="control" numberOfLines={1} style={styles.name}>
+          {cable.name}
+        </AppText>
+        <AppText variant="caption" tone="muted" numberOfLines={1}>
+          {formatLocationPath(lookups.locations, cable.locationId)}
+        </AppText>
+      </Card>
+    </Touchable>
+  );
+});
+
+export function FavouritesStrip({ cables }: { cables: readonly Cable[] }): ReactElement {
+  return (
+    <View>
+      <SectionHeader title="Favourites" />
+      <FlatList
+        horizontal
+        data={cables}
+        keyExtractor={(cable) => cable.id}
+        renderItem={({ item }) => <FavouriteCard cable={item} />}
+        initialNumToRender={4}
+        windowSize={3}
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.stripContent}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -sizes.gutter },
+  stripContent: { paddingHorizontal: sizes.gutter, gap: spacing.sm },
+  card: { padding: spacing.sm + 2 },
+  name: { marginTop: spacing.sm },
+});
