@@ -15,6 +15,13 @@ function createProject(platform, testMatch) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    transform: {
+      // The source relies on the React Compiler for its memoization, so tests compile it too.
+      "^(?!.*node_modules).+\\.tsx?$": [
+        "babel-jest",
+        { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
+      ],
+    },
     resolver: "react-native-worklets/jest/resolver.js",
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/src/$1",

@@ -1,4 +1,10 @@
-import { BackHandler, Dimensions, type ScaledSize, TextInput } from "react-native";
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Dimensions,
+  type ScaledSize,
+  TextInput,
+} from "react-native";
 import { memoizeByReference } from "@/domain/collections";
 import { MAX_PHONE_WIDTH } from "./BrowserFrame";
 
@@ -61,6 +67,8 @@ function suppressClickAfterDrag(): void {
 export function patchBrowserEnvironment(): void {
   // BottomSheetTextInput calls this function on blur, and react-native-web has only its old name.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+  // react-native-web always reports a screen reader, which would lengthen every Undo toast.
+  AccessibilityInfo.isScreenReaderEnabled = async () => false;
   document.head.append(Object.assign(document.createElement("style"), { textContent: PHONE_CSS }));
   patchDimensions();
   patchBackHandler();

@@ -29,6 +29,7 @@ function pickFile(): Promise<PickedFile | null> {
       resolve({
         byteCount: file.size,
         readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+        release: () => undefined,
       });
     });
     input.click();

@@ -4,9 +4,16 @@ import { StorageError } from "@/data/storageError";
 
 type OpenRepository = AppServices["openRepository"];
 
-function rejectCableWrites(repository: CatalogueRepository): CatalogueRepository {
-  const save = (): Promise<void> => Promise.reject(new StorageError("disk-full", "fault=write"));
-  return { ...repository, cables: { ...repository.cables, save } };
+function rejectWrites(repository: CatalogueRepository): CatalogueRepository {
+  return {
+    ...repository,
+    applyChanges: () => Promise.reject(new StorageError("disk-full", "fault=write")),
+  };
+}
+
+function stallWrites(repository: CatalogueRepository): CatalogueRepository {
+  const stallWrite = (): Promise<void> => new Promise(() => undefined);
+  return { ...repository, importAll: stallWrite, eraseAll: stallWrite };
 }
 
 /** An invalid timestamp makes the Cable card throw while it renders. */
@@ -24,7 +31,8 @@ const FAULTS: Record<string, ((open: OpenRepository) => Promise<CatalogueReposit
   {
     startup: () => new Promise(() => undefined),
     open: () => Promise.reject(new StorageError("corrupt", "fault=open")),
-    write: (open) => open().then(rejectCableWrites),
+    write: (open) => open().then(rejectWrites),
+    busy: (open) => open().then(stallWrites),
     render: (open) => open().then(corruptTimestamps),
   };
 

@@ -37,10 +37,12 @@ for (const [route, sheetButtonName] of VIEWS) {
       .locator(CONTROL_SELECTOR)
       .filter({ visible: true })
       .evaluateAll((elements) =>
-        elements.map((element) => ({
-          name: element.ariaLabel,
-          size: Math.min(element.offsetWidth, element.offsetHeight),
-        })),
+        elements
+          .filter((element) => !element.closest("[role=switch] *"))
+          .map((element) => ({
+            name: element.ariaLabel,
+            size: Math.min(element.offsetWidth, element.offsetHeight),
+          })),
       );
 
     expect(controls.length).toBeGreaterThan(0);

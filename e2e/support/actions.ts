@@ -16,7 +16,7 @@ export function chooseOption(page: Page, name: Name) {
 }
 
 export function openTab(page: Page, name: string) {
-  return getControl(page, "tab", name).click();
+  return getControl(page, "tab", new RegExp(`^${name},`)).click();
 }
 
 export function fillField(page: Page, name: string, text: string) {

@@ -34,7 +34,7 @@ export function useCatalogueQuery(isSubscribed = true): UseQueryResult<Catalogue
     queryKey: CATALOGUE_KEY,
     queryFn: async ({ client }) => {
       const repository = await getRepository(client, services);
-      return createCatalogue(await repository.exportAll(), services.getDefaultUnit());
+      return createCatalogue(await repository.exportAll(), services.getDefaultUnitSystem());
     },
     subscribed: isSubscribed,
   });

@@ -1,12 +1,21 @@
-import { removeConnector } from "@/domain/catalogue";
 import {
   type ConnectorFields,
   type ConnectorKey,
   CUSTOM_KEY_PREFIX,
   type CustomConnector,
 } from "@/domain/connector/connector";
-import { upsertConnector } from "@/domain/connector/connectorUsage";
-import { assertRecordLimit, type Mutate, useCatalogueMutation } from "./catalogueMutation";
+import { createConnectorChanges } from "@/domain/connector/connectorChanges";
+import { createConnectorFormSchema } from "@/domain/connector/connectorForm";
+import { getConnectorRegistry } from "@/domain/connector/connectorRegistry";
+import { countConnectorUsage } from "@/domain/connector/connectorUsage";
+import { UserError } from "@/domain/userError";
+import {
+  assertValidFields,
+  commitChanges,
+  type Mutate,
+  requireRecord,
+  useCatalogueMutation,
+} from "./catalogueMutation";
 
 /** Creates a connector when `key` is undefined. */
 export function useSaveConnector(): Mutate<
@@ -14,26 +23,32 @@ export function useSaveConnector(): Mutate<
   CustomConnector
 > {
   return useCatalogueMutation("Couldn’t save the connector", async (context, { key, fields }) => {
+    const { catalogue, services } = context;
+    if (key)
+      requireRecord(
+        catalogue.connectors.find((other) => other.key === key),
+        "connector",
+      );
+    assertValidFields(
+      createConnectorFormSchema(getConnectorRegistry(catalogue.connectors), key),
+      fields,
+    );
+
     const connector: CustomConnector = {
-      key: key ?? CUSTOM_KEY_PREFIX + context.services.generateId(),
+      key: key ?? CUSTOM_KEY_PREFIX + services.generateId(),
       ...fields,
       builtIn: false,
     };
-    const { catalogue, changedCables } = upsertConnector(context.catalogue, connector);
-    assertRecordLimit(catalogue.connectors, "custom connectors");
-    await context.repository.connectors.save(connector, changedCables);
-    context.setCatalogue(catalogue);
+    await commitChanges(context, createConnectorChanges(catalogue, connector));
     return connector;
   });
 }
 
-export function useDeleteConnector(): Mutate<ConnectorKey, boolean> {
-  return useCatalogueMutation(
-    "Couldn’t delete the connector",
-    async (context, key: ConnectorKey) => {
-      await context.repository.connectors.delete(key);
-      context.setCatalogue(removeConnector(context.catalogue, key));
-      return true;
-    },
-  );
+export function useDeleteConnector(): Mutate<ConnectorKey, void> {
+  return useCatalogueMutation("Couldn’t delete the connector", (context, key) => {
+    if (countConnectorUsage(context.catalogue).has(key)) {
+      throw new UserError("A cable or device uses it.");
+    }
+    return commitChanges(context, { connectors: { deletedKeys: [key] } });
+  });
 }

@@ -8,7 +8,7 @@ import type { Location } from "@/domain/location/location";
 export interface Lookups {
   registry: ConnectorRegistry;
   locations: readonly Location[];
-  unit: UnitSystem;
+  unitSystem: UnitSystem;
 }
 
 const LookupsContext = createContext<Lookups | null>(null);
@@ -21,7 +21,7 @@ interface LookupsProviderProps {
 export function LookupsProvider({ catalogue, children }: LookupsProviderProps): ReactElement {
   const { connectors, locations, settings } = catalogue;
   const lookups = useMemo(
-    () => ({ registry: getConnectorRegistry(connectors), locations, unit: settings.unit }),
+    () => ({ registry: getConnectorRegistry(connectors), locations, unitSystem: settings.unit }),
     [connectors, locations, settings.unit],
   );
   return <LookupsContext value={lookups}>{children}</LookupsContext>;

@@ -7,6 +7,8 @@ export interface PickedFile {
   /** The size that the file's provider reports, or 0 when it reports none. */
   byteCount: number;
   readBytes: () => Promise<Uint8Array>;
+  /** Deletes any temporary copy that the picker made. It must be called, read or not. */
+  release: () => void;
 }
 
 /** Everything that the app needs from its host. Entry points and tests supply it. */
@@ -18,7 +20,7 @@ export interface AppServices {
   pickFile: () => Promise<PickedFile | null>;
   deleteCachedExports: () => void;
   triggerHaptic: () => void;
-  getDefaultUnit: () => UnitSystem;
+  getDefaultUnitSystem: () => UnitSystem;
   generateId: () => string;
   getCurrentTime: () => Date;
 }

@@ -1,16 +1,13 @@
+import { isEqual } from "es-toolkit";
 import type { Cable } from "@/domain/cable/cable";
 import { pruneFilters } from "@/domain/cable/cableFilters";
-import {
-  type ConnectorKey,
-  type CustomConnector,
-  compareConnectorsByLabel,
-} from "@/domain/connector/connector";
+import { compareCablesByNewest } from "@/domain/cable/cableSort";
+import { type CustomConnector, compareConnectorsByLabel } from "@/domain/connector/connector";
 import { getConnectorRegistry } from "@/domain/connector/connectorRegistry";
 import type { Device } from "@/domain/device/device";
 import type { UnitSystem } from "@/domain/length/length";
 import type { Location } from "@/domain/location/location";
-import { insertSorted } from "./collections";
-import { compareRecordsByName, type NamedRecord } from "./record";
+import { compareRecordsByName } from "./record";
 import { resolveSettings, type Settings, type StoredSettings } from "./settings";
 
 export interface CatalogueRecords {
@@ -25,10 +22,7 @@ export interface CatalogueSnapshot extends CatalogueRecords {
   settings: StoredSettings;
 }
 
-/**
- * The immutable in-memory catalogue. Every array is in name order: collation is slow, so it runs
- * once on load, and all later sorting and grouping inherits that order for its ties.
- */
+/** The immutable in-memory catalogue: cables newest first, and all other records in name order. */
 export interface Catalogue extends CatalogueRecords {
   settings: Settings;
 }
@@ -41,23 +35,28 @@ export const EMPTY_SNAPSHOT: CatalogueSnapshot = {
   settings: {},
 };
 
-function pruneSavedFilters(catalogue: Catalogue): Catalogue {
+/** Drops the saved filters that refer to a missing record. */
+export function pruneSavedFilters(catalogue: Catalogue): Catalogue {
   const { settings, locations, connectors } = catalogue;
   const listFilters = pruneFilters(
     settings.listFilters,
     locations,
     getConnectorRegistry(connectors),
   );
+  if (isEqual(listFilters, settings.listFilters)) return catalogue;
   return { ...catalogue, settings: { ...settings, listFilters } };
 }
 
-export function createCatalogue(snapshot: CatalogueSnapshot, defaultUnit: UnitSystem): Catalogue {
+export function createCatalogue(
+  snapshot: CatalogueSnapshot,
+  defaultUnitSystem: UnitSystem,
+): Catalogue {
   return pruneSavedFilters({
-    cables: snapshot.cables.slice().sort(compareRecordsByName),
+    cables: snapshot.cables.slice().sort(compareCablesByNewest),
     connectors: snapshot.connectors.slice().sort(compareConnectorsByLabel),
     devices: snapshot.devices.slice().sort(compareRecordsByName),
     locations: snapshot.locations.slice().sort(compareRecordsByName),
-    settings: resolveSettings(snapshot.settings, defaultUnit),
+    settings: resolveSettings(snapshot.settings, defaultUnitSystem),
   });
 }
 
@@ -68,37 +67,4 @@ export function isCatalogueEmpty({
   locations,
 }: CatalogueRecords): boolean {
   return [cables, connectors, devices, locations].every((records) => records.length === 0);
-}
-
-export function removeRecord<Item extends NamedRecord>(
-  records: readonly Item[],
-  id: string,
-): Item[] {
-  return records.filter((record) => record.id !== id);
-}
-
-/** Adds `record` or replaces the one with its id, preserving name order. */
-export function upsertRecord<Item extends NamedRecord>(
-  records: readonly Item[],
-  record: Item,
-): Item[] {
-  return insertSorted(removeRecord(records, record.id), record, compareRecordsByName);
-}
-
-/** Removes a location. Its cables become unassigned and its containers lose their parent. */
-export function removeLocation(catalogue: Catalogue, id: string): Catalogue {
-  return pruneSavedFilters({
-    ...catalogue,
-    cables: catalogue.cables.map((cable) =>
-      cable.locationId === id ? { ...cable, locationId: null } : cable,
-    ),
-    locations: removeRecord(catalogue.locations, id).map((location) =>
-      location.parentId === id ? { ...location, parentId: null } : location,
-    ),
-  });
-}
-
-export function removeConnector(catalogue: Catalogue, key: ConnectorKey): Catalogue {
-  const connectors = catalogue.connectors.filter((connector) => connector.key !== key);
-  return pruneSavedFilters({ ...catalogue, connectors });
 }

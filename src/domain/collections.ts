@@ -33,19 +33,12 @@ export function groupItems<Item, Key>(
   return groups;
 }
 
-/** Splits `items` into consecutive arrays of at most `chunkSize` items. */
-export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, chunkIndex) =>
-    items.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),
-  );
-}
-
-/** Returns a copy of `sortedItems` with `item` at the index found by binary search. */
-export function insertSorted<Item>(
+/** Returns the index at which `item` belongs in `sortedItems`, by binary search. */
+export function findInsertionIndex<Item>(
   sortedItems: readonly Item[],
   item: Item,
   compare: Comparator<Item>,
-): Item[] {
+): number {
   let lowIndex = 0;
   let highIndex = sortedItems.length;
   while (lowIndex < highIndex) {
@@ -56,16 +49,5 @@ export function insertSorted<Item>(
       highIndex = middleIndex;
     }
   }
-  const result = sortedItems.slice();
-  result.splice(lowIndex, 0, item);
-  return result;
-}
-
-/** Removes `item` from `items` if it is present, and appends it otherwise. */
-export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
-  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
-}
-
-export function sumValues<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
+  return lowIndex;
 }

@@ -1,13 +1,5 @@
-// Formatters use the phone's locale and are created once, because construction is slow on Hermes.
+// Uses the phone's locale and is created once, because construction is slow on Hermes.
 const integerFormat = new Intl.NumberFormat(undefined, { maximumFractionDigits: 0 });
-const dateTimeFormat = new Intl.DateTimeFormat(undefined, {
-  day: "numeric",
-  month: "short",
-  year: "numeric",
-  hour: "numeric",
-  minute: "2-digit",
-});
-
 export function formatInteger(value: number): string {
   return integerFormat.format(value);
 }
@@ -23,7 +15,20 @@ export function formatList(items: readonly string[]): string {
   return `${items.slice(0, -1).join(", ")} and ${items.at(-1)}`;
 }
 
+/** Returns "2 cables and 1 device" without the counts that are zero, or "" when all are. */
+export function formatCounts(countsByNoun: Record<string, number>): string {
+  const entries = Object.entries(countsByNoun).filter(([, count]) => count > 0);
+  return formatList(entries.map(([noun, count]) => formatCount(count, noun)));
+}
+
 /** Formats a UTC `timestamp` in the phone's time zone. */
 export function formatDateTime(timestamp: string): string {
-  return dateTimeFormat.format(new Date(timestamp));
+  // A formatter keeps the time zone in which it was constructed, so this one is not reused.
+  return new Intl.DateTimeFormat(undefined, {
+    day: "numeric",
+    month: "short",
+    year: "numeric",
+    hour: "numeric",
+    minute: "2-digit",
+  }).format(new Date(timestamp));
 }

@@ -1,7 +1,7 @@
+import { clamp } from "es-toolkit";
 import { z } from "zod";
 import { compareCodeUnits, compareNames } from "./text";
 
-export const MAX_RECORD_COUNT = 20_000;
 export const MAX_NOTES_LENGTH = 2000;
 
 /** The id under which the cables without a location are routed. */
@@ -15,12 +15,19 @@ export const idSchema = z
   .regex(/^[\w-]{1,64}$/, "Use 1 to 64 letters, digits, hyphens or underscores")
   .refine((id) => !RESERVED_IDS.includes(id), "This word is reserved");
 
-const CANONICAL_TIMESTAMP = /\.\d{3}Z$/;
+const MIN_TIME_MS = Date.parse("0000-01-01T00:00:00.000Z");
+const MAX_TIME_MS = Date.parse("9999-12-31T23:59:59.999Z");
+const TIMESTAMP_MESSAGE = "Use a time such as 2027-01-10T09:30:00.000Z";
+// An offset can carry a time into the year -1 or 10000, and schema 1 databases hold such times.
+const EXPANDED_YEAR_TIMESTAMP =
+  /^(-000001-12-31|\+010000-01-01)T([01]\d|2[0-3])(:[0-5]\d){2}\.\d{3}Z$/;
 
-/** Converts to UTC with milliseconds, the form in which text order equals time order. */
-export const timestampSchema = z.iso
-  .datetime({ offset: true, error: "Use a time such as 2027-01-10T09:30:00.000Z" })
-  .transform((text) => (CANONICAL_TIMESTAMP.test(text) ? text : new Date(text).toISOString()));
+/** Converts to UTC with a four-digit year and milliseconds, in which text order is time order. */
+export const timestampSchema = z
+  .union([z.iso.datetime({ offset: true }), z.string().regex(EXPANDED_YEAR_TIMESTAMP)], {
+    error: (issue) => (issue.input === undefined ? undefined : TIMESTAMP_MESSAGE),
+  })
+  .transform((text) => new Date(clamp(Date.parse(text), MIN_TIME_MS, MAX_TIME_MS)).toISOString());
 
 export interface NamedRecord {
   id: string;

@@ -14,10 +14,10 @@ export type Settings = z.infer<typeof settingsSchema>;
 export type StoredSettings = Record<string, unknown>;
 
 /** Replaces each missing or invalid setting with its default. */
-export function resolveSettings(stored: StoredSettings, defaultUnit: UnitSystem): Settings {
+export function resolveSettings(stored: StoredSettings, defaultUnitSystem: UnitSystem): Settings {
   const { unit, listSort, listFilters } = settingsSchema.shape;
   return {
-    unit: unit.catch(defaultUnit).parse(stored.unit),
+    unit: unit.catch(defaultUnitSystem).parse(stored.unit),
     listSort: listSort.catch("newest").parse(stored.listSort),
     listFilters: listFilters.catch({}).parse(stored.listFilters),
   };

@@ -60,11 +60,11 @@ it("resolves to null when the picker is cancelled", async () => {
   expect(await pickFile()).toBeNull();
 });
 
-it("deletes a picked file only on iOS, where it is a copy", async () => {
-  const file = { size: null, bytes: async () => new Uint8Array(), delete: jest.fn() };
+it("deletes a released file only on iOS, where it is a copy", async () => {
+  const file = { size: null, exists: true, bytes: async () => new Uint8Array(), delete: jest.fn() };
   jest.spyOn(File, "pickFileAsync").mockResolvedValue({ canceled: false, result: file });
 
-  await (await pickFile()).readBytes();
+  (await pickFile()).release();
 
   expect(file.delete).toHaveBeenCalledTimes(Platform.select({ ios: 1, android: 0 }));
 });

@@ -34,11 +34,10 @@ export async function pickFile(): Promise<PickedFile | null> {
   if (!file) return null;
   return {
     byteCount: file.size ?? 0,
-    async readBytes() {
-      const bytes = await file.bytes();
+    readBytes: () => file.bytes(),
+    release() {
       // iOS returns a temporary copy, which would outlive an erase. Android returns the original.
-      if (Platform.OS === "ios") file.delete();
-      return bytes;
+      if (Platform.OS === "ios" && file.exists) file.delete();
     },
   };
 }

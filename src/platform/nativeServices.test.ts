@@ -13,7 +13,7 @@ it.each([
 ])("defaults the measurement system %j to %s", (measurementSystem, expectedUnit) => {
   getLocales.mockReturnValue([{ measurementSystem }]);
 
-  expect(createNativeServices().getDefaultUnit()).toBe(expectedUnit);
+  expect(createNativeServices().getDefaultUnitSystem()).toBe(expectedUnit);
 });
 
 it("opens the released database file on a connection of its own", async () => {

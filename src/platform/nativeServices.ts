@@ -15,7 +15,8 @@ export function createNativeServices(): AppServices {
     pickFile,
     deleteCachedExports,
     triggerHaptic,
-    getDefaultUnit: () => (getLocales()[0].measurementSystem === "us" ? "imperial" : "metric"),
+    getDefaultUnitSystem: () =>
+      getLocales()[0].measurementSystem === "us" ? "imperial" : "metric",
     generateId: randomUUID,
     getCurrentTime: () => new Date(),
   };

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
+import { DoubleTapGuard } from "@/components/controls/DoubleTapGuard";
 import { type AppServices, ServicesContext } from "@/data/services";
 import { palette } from "@/theme/tokens";
 import { createQueryClient } from "./queryClient";
@@ -19,7 +20,9 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
     <GestureHandlerRootView style={styles.root}>
       <KeyboardProvider>
         <ServicesContext value={services}>
-          <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+          <QueryClientProvider client={queryClient}>
+            <DoubleTapGuard>{children}</DoubleTapGuard>
+          </QueryClientProvider>
         </ServicesContext>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -4,9 +4,11 @@ import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ReactElement, useEffect } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { OverlayProvider } from "@/components/overlay/OverlayProvider";
-import { ToastHost } from "@/components/overlay/toast";
+import { ToastProvider } from "@/components/overlay/ToastProvider";
+import { SINGULAR_SCREENS } from "@/components/screen/navigation";
 import { useCatalogueQuery } from "@/data/catalogueQuery";
 import { LookupsProvider } from "@/data/lookups";
+import { CableListProvider } from "@/entities/cable/cableListState";
 import { fontAssets } from "@/theme/fontAssets";
 import { palette } from "@/theme/tokens";
 import { DatabaseErrorScreen, StartupScreen } from "./startupScreens";
@@ -24,10 +26,18 @@ function RootStack(): ReactElement {
   const animation = useReducedMotion() ? "none" : "default";
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
-      <OverlayProvider>
-        <Stack screenOptions={{ headerShown: false, animation }} />
-      </OverlayProvider>
-      <ToastHost />
+      <ToastProvider>
+        <CableListProvider>
+          <OverlayProvider>
+            <Stack screenOptions={{ headerShown: false, animation }}>
+              <Stack.Screen name="(tabs)" />
+              {SINGULAR_SCREENS.map((name) => (
+                <Stack.Screen key={name} name={name} dangerouslySingular />
+              ))}
+            </Stack>
+          </OverlayProvider>
+        </CableListProvider>
+      </ToastProvider>
     </ThemeProvider>
   );
 }

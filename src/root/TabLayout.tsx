@@ -1,10 +1,12 @@
-import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
+import { Tabs } from "expo-router/js-tabs";
+import { PlatformPressable } from "expo-router/react-navigation";
 import type { ReactElement } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { AppText } from "@/components/controls/AppText";
 import { Icon, type IconName } from "@/components/controls/Icon";
-import { Touchable } from "@/components/controls/Touchable";
-import { palette, sizes, spacing } from "@/theme/tokens";
+import { useToastClearance } from "@/components/overlay/ToastProvider";
+import { useTabBarHeight } from "@/components/screen/Screen";
+import { animation, getTint, palette, sizes } from "@/theme/tokens";
 
 const TABS: readonly {
   routeName: string;
@@ -24,62 +26,57 @@ const TABS: readonly {
   },
 ];
 
-// VoiceOver has no trait for "tab" or "tablist". It reads buttons inside a "tabbar" as tabs.
-const BAR_ROLE = Platform.OS === "ios" ? "tabbar" : "tablist";
-const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
-
-function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  return (
-    <View
-      accessibilityRole={BAR_ROLE}
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, 0) }]}
-    >
-      {TABS.map(({ routeName, label, icon, selectedIcon }, index) => {
-        const isSelected = state.index === index;
-        const tone = isSelected ? "accent" : "muted";
-        return (
-          <Touchable
-            key={routeName}
-            label={label}
-            role={TAB_ROLE}
-            aria-selected={isSelected}
-            // Passing the route's parameters keeps the state that they key.
-            onPress={() => navigation.navigate(routeName, state.routes[index]?.params)}
-            style={styles.tab}
-          >
-            <Icon name={isSelected ? selectedIcon : icon} size={24} tone={tone} />
-            <AppText variant="tab" tone={tone} numberOfLines={1}>
-              {label}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
-  );
+/** The router's tab list is flattened natively, so each label states its own position. */
+function getTabLabel(label: string, index: number): string {
+  const position = `${index + 1} of ${TABS.length}`;
+  // VoiceOver has no trait for a tab, which TalkBack takes from the role.
+  return Platform.OS === "ios" ? `${label}, tab, ${position}` : `${label}, ${position}`;
 }
 
 export function TabLayout(): ReactElement {
+  const height = useTabBarHeight();
+  useToastClearance(height);
+
   return (
-    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      {TABS.map(({ routeName }) => (
-        <Tabs.Screen key={routeName} name={routeName} />
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarStyle: [styles.bar, { height, paddingBottom: height - sizes.tabBar }],
+        tabBarLabelPosition: "below-icon",
+        tabBarButton: (props) => (
+          <PlatformPressable
+            {...props}
+            pressOpacity={animation.pressedOpacity}
+            pressColor={getTint("accent")}
+          />
+        ),
+      }}
+    >
+      {TABS.map(({ routeName, label, icon, selectedIcon }, index) => (
+        <Tabs.Screen
+          key={routeName}
+          name={routeName}
+          options={{
+            tabBarAccessibilityLabel: getTabLabel(label, index),
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                name={focused ? selectedIcon : icon}
+                size={24}
+                tone={focused ? "accent" : "muted"}
+              />
+            ),
+            tabBarLabel: ({ focused }) => (
+              <AppText variant="tab" tone={focused ? "accent" : "muted"} numberOfLines={1}>
+                {label}
+              </AppText>
+            ),
+          }}
+        />
       ))}
     </Tabs>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: "row",
-    borderTopWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.background,
-  },
-  tab: {
-    flex: 1,
-    alignItems: "center",
-    gap: 2,
-    minHeight: sizes.button,
-    paddingVertical: spacing.sm,
-  },
+  bar: { borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.background },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { EmptyScreenView } from "@/components/screen/EmptyView";
 import { Logo } from "@/components/screen/Logo";
+import { Note } from "@/components/screen/Note";
 import { ScreenFrame } from "@/components/screen/Screen";
 import { getStorageErrorCode, type StorageErrorCode } from "@/data/storageError";
 import { palette } from "@/theme/tokens";
@@ -16,6 +17,9 @@ const DATABASE_ERROR_MESSAGES: Partial<Record<StorageErrorCode, string>> = {
   corrupt: "Its file on this phone is damaged. Coilbox has left it exactly as it is.",
   "disk-full": "Your phone is out of space. Free some up and try again.",
 };
+
+const RECOVERY_STEPS =
+  "Have an exported file? Delete Coilbox and install it again, which removes the damaged file for good. Then choose Settings › Import catalogue.";
 
 export function StartupScreen(): ReactElement {
   return (
@@ -32,8 +36,9 @@ export function DatabaseErrorScreen({
   error: unknown;
   onRetry: () => void;
 }): ReactElement {
+  const code = getStorageErrorCode(error);
   const message =
-    DATABASE_ERROR_MESSAGES[getStorageErrorCode(error)] ??
+    DATABASE_ERROR_MESSAGES[code] ??
     "Nothing has been changed or deleted. Try again, or restart your phone.";
   return (
     <ScreenFrame>
@@ -43,6 +48,7 @@ export function DatabaseErrorScreen({
         message={message}
       >
         <Button label="Try again" icon="refresh" onPress={onRetry} />
+        {code === "corrupt" && <Note text={RECOVERY_STEPS} />}
       </EmptyScreenView>
     </ScreenFrame>
   );

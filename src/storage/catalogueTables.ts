@@ -15,7 +15,7 @@ import { createTable, type Table } from "./table";
 
 /** The operations that the repository needs for one record type. */
 export interface RecordTable<Item>
-  extends Pick<Table<Item>, "selectRow" | "upsertRows" | "deleteRow"> {
+  extends Pick<Table<Item>, "selectRow" | "upsertRows" | "deleteKeys"> {
   selectRows(): Promise<Item[]>;
   deleteRows(): Promise<void>;
 }
@@ -32,6 +32,8 @@ export interface CatalogueTables {
   devices: RecordTable<Device>;
   locations: RecordTable<Location>;
   settings: SettingsTable;
+  /** Holds at most one row. */
+  backup: Table<{ id: number; content: string }>;
 }
 
 /** Presents the devices and ports tables as one table of devices with their ports. */
@@ -57,6 +59,7 @@ function createDeviceTable(database: SqlDatabase): RecordTable<Device> {
       return record && { ...record, ports: await selectPorts("WHERE deviceId = ?", [id]) };
     },
     async upsertRows(records) {
+      if (records.length === 0) return;
       await devices.upsertRows(records);
       await ports.deleteRows("WHERE deviceId IN (SELECT value FROM json_each(?))", [
         JSON.stringify(records.map((device) => device.id)),
@@ -65,7 +68,7 @@ function createDeviceTable(database: SqlDatabase): RecordTable<Device> {
         records.flatMap((device) => device.ports.map((port, position) => ({ ...port, position }))),
       );
     },
-    deleteRow: devices.deleteRow,
+    deleteKeys: devices.deleteKeys,
     deleteRows: devices.deleteRows,
   };
 }
@@ -115,5 +118,6 @@ export function createCatalogueTables(database: SqlDatabase): CatalogueTables {
       columns: locationSchema.keyof().options,
     }),
     settings: createSettingsTable(database),
+    backup: createTable(database, { name: "backup", columns: ["id", "content"] }),
   };
 }

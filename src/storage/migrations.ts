@@ -63,8 +63,21 @@ const CREATE_CATALOGUE = [
   "CREATE TABLE settings (key TEXT NOT NULL PRIMARY KEY, value TEXT NOT NULL) STRICT",
 ];
 
+// SQLite cannot drop a NOT NULL constraint, so the column is replaced by a copy without one.
+const ALLOW_UNMEASURED_CABLES = [
+  "ALTER TABLE cables RENAME COLUMN lengthCm TO requiredLengthCm",
+  "ALTER TABLE cables ADD COLUMN lengthCm REAL",
+  "UPDATE cables SET lengthCm = requiredLengthCm",
+  "ALTER TABLE cables DROP COLUMN requiredLengthCm",
+];
+
+const CREATE_BACKUP = "CREATE TABLE backup (id INTEGER PRIMARY KEY, content TEXT NOT NULL) STRICT";
+
 /** The entry at index n upgrades schema version n to n + 1. A released entry never changes. */
-const MIGRATIONS: readonly (readonly string[])[] = [CREATE_CATALOGUE];
+const MIGRATIONS: readonly (readonly string[])[] = [
+  CREATE_CATALOGUE,
+  [...ALLOW_UNMEASURED_CABLES, CREATE_BACKUP],
+];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

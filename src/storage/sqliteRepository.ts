@@ -1,11 +1,14 @@
 import type { CatalogueRepository, RecordStore } from "@/data/repository";
+import type { CatalogueRecords } from "@/domain/catalogue";
+import type { CatalogueChanges } from "@/domain/catalogueChanges";
 import { createCatalogueTables, type RecordTable } from "./catalogueTables";
 import { migrateDatabase } from "./migrations";
 import { runInTransaction, type SqlDatabase } from "./sqlDatabase";
 import { convertToStorageError } from "./sqliteErrors";
 
 function createRepository(database: SqlDatabase): CatalogueRepository {
-  const { cables, connectors, devices, locations, settings } = createCatalogueTables(database);
+  const { cables, connectors, devices, locations, settings, backup } =
+    createCatalogueTables(database);
 
   // All calls share one connection, so they run one at a time to stay out of each other's
   // transactions.
@@ -23,36 +26,51 @@ function createRepository(database: SqlDatabase): CatalogueRepository {
     return enqueueTask(() => runInTransaction(database, task));
   }
 
-  function createStore<Item>(table: RecordTable<Item>): RecordStore<Item> {
+  /** A record is saved before those that refer to it, and deleted after them. */
+  async function writeChanges(changes: CatalogueChanges): Promise<void> {
+    await connectors.upsertRows(changes.connectors?.saved ?? []);
+    await locations.upsertRows(changes.locations?.saved ?? []);
+    await devices.upsertRows(changes.devices?.saved ?? []);
+    await cables.upsertRows(changes.cables?.saved ?? []);
+    await cables.deleteKeys(changes.cables?.deletedKeys ?? []);
+    await devices.deleteKeys(changes.devices?.deletedKeys ?? []);
+    await locations.deleteKeys(changes.locations?.deletedKeys ?? []);
+    await connectors.deleteKeys(changes.connectors?.deletedKeys ?? []);
+    await settings.upsertSettings(changes.settings ?? {});
+  }
+
+  function applyChanges(changes: CatalogueChanges): Promise<void> {
+    return enqueueTransaction(() => writeChanges(changes));
+  }
+
+  function createStore<Item>(
+    tableName: keyof CatalogueRecords,
+    table: RecordTable<Item>,
+  ): RecordStore<Item> {
     return {
       list: () => enqueueTask(() => table.selectRows()),
-      get: (id) => enqueueTask(() => table.selectRow(id)),
-      save: (record) => enqueueTransaction(() => table.upsertRows([record])),
-      delete: (id) => enqueueTransaction(() => table.deleteRow(id)),
+      get: (key) => enqueueTask(() => table.selectRow(key)),
+      save: (record) => applyChanges({ [tableName]: { saved: [record] } }),
+      delete: (key) => applyChanges({ [tableName]: { deletedKeys: [key] } }),
     };
   }
 
   async function deleteAllRows(): Promise<void> {
-    for (const table of [cables, devices, locations, connectors, settings])
+    for (const table of [cables, devices, locations, connectors, settings, backup])
       await table.deleteRows();
   }
 
   return {
-    cables: createStore(cables),
-    connectors: {
-      ...createStore(connectors),
-      save: (connector, changedCables = []) =>
-        enqueueTransaction(async () => {
-          await connectors.upsertRows([connector]);
-          await cables.upsertRows(changedCables);
-        }),
-    },
-    devices: createStore(devices),
-    locations: createStore(locations),
+    cables: createStore("cables", cables),
+    connectors: createStore("connectors", connectors),
+    devices: createStore("devices", devices),
+    locations: createStore("locations", locations),
     settings: {
       get: () => enqueueTask(settings.selectSettings),
-      save: (changes) => enqueueTransaction(() => settings.upsertSettings(changes)),
+      save: (changes) => applyChanges({ settings: changes }),
     },
+    applyChanges,
+
     exportAll: () =>
       enqueueTask(async () => ({
         cables: await cables.selectRows(),
@@ -61,15 +79,21 @@ function createRepository(database: SqlDatabase): CatalogueRepository {
         locations: await locations.selectRows(),
         settings: await settings.selectSettings(),
       })),
-    importAll: (snapshot) =>
+    importAll: (snapshot, content) =>
       enqueueTransaction(async () => {
         await deleteAllRows();
-        await connectors.upsertRows(snapshot.connectors);
-        await locations.upsertRows(snapshot.locations);
-        await devices.upsertRows(snapshot.devices);
-        await cables.upsertRows(snapshot.cables);
-        await settings.upsertSettings(snapshot.settings);
+        await writeChanges({
+          cables: { saved: snapshot.cables },
+          connectors: { saved: snapshot.connectors },
+          devices: { saved: snapshot.devices },
+          locations: { saved: snapshot.locations },
+          settings: snapshot.settings,
+        });
+        if (content !== undefined) await backup.upsertRows([{ id: 1, content }]);
       }),
+    getBackup: () => enqueueTask(async () => (await backup.selectRows())[0]?.content),
+    hasBackup: () =>
+      enqueueTask(async () => (await database.query("SELECT id FROM backup")).length > 0),
     eraseAll: () => enqueueTransaction(deleteAllRows),
   };
 }

@@ -1,4 +1,4 @@
-import { splitIntoChunks } from "@/domain/collections";
+import { chunk } from "es-toolkit";
 import type { SqlDatabase, SqlValue } from "./sqlDatabase";
 
 // Each statement costs three native round trips, so a bulk write sends many rows per statement.
@@ -21,7 +21,7 @@ export interface Table<Item> {
   selectRow(key: string): Promise<Item | null>;
   upsertRows(records: readonly Item[]): Promise<void>;
   deleteRows(clause?: string, parameters?: SqlValue[]): Promise<void>;
-  deleteRow(key: string): Promise<void>;
+  deleteKeys(keys: readonly string[]): Promise<void>;
 }
 
 export function createTable<Item extends TableRecord>(
@@ -52,11 +52,11 @@ export function createTable<Item extends TableRecord>(
   }
 
   async function upsertRows(records: readonly Item[]): Promise<void> {
-    for (const chunk of splitIntoChunks(records, ROWS_PER_STATEMENT)) {
+    for (const rows of chunk(records, ROWS_PER_STATEMENT)) {
       await database.execute(
-        `INSERT INTO ${name} (${columnList}) VALUES ${chunk.map(() => rowPlaceholders).join(", ")}
+        `INSERT INTO ${name} (${columnList}) VALUES ${rows.map(() => rowPlaceholders).join(", ")}
          ON CONFLICT (${keyColumn}) DO UPDATE SET ${assignments}`,
-        chunk.flatMap(getParameters),
+        rows.flatMap(getParameters),
       );
     }
   }
@@ -70,6 +70,11 @@ export function createTable<Item extends TableRecord>(
     selectRow: async (key) => (await selectRows(keyClause, [key]))[0] ?? null,
     upsertRows,
     deleteRows,
-    deleteRow: (key) => deleteRows(keyClause, [key]),
+    async deleteKeys(keys) {
+      if (keys.length === 0) return;
+      await deleteRows(`WHERE ${keyColumn} IN (SELECT value FROM json_each(?))`, [
+        JSON.stringify(keys),
+      ]);
+    },
   };
 }

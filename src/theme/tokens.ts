@@ -10,6 +10,8 @@ export const palette = {
   warningBorder: "#F2CB5573",
   scrim: "#000000B8",
   transparent: "transparent",
+  /** Looks transparent, but makes a view opaque to gesture handlers on Android. */
+  imperceptible: "#00000001",
 
   primary: "#F6F2EE",
   secondary: "#CBC3BB",
@@ -61,6 +63,7 @@ export const sizes = {
   input: 48,
   chip: 36,
   row: 64,
+  tabBar: 57,
   floatingButton: 56,
   swipeAction: 88,
 } as const;

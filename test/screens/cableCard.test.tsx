@@ -134,6 +134,7 @@ it("retires the cable with its reason, note and time", async () => {
     retiredReason: "given-away",
     retiredNote: "To a neighbour",
     retiredAt: CURRENT_TIME,
+    updatedAt: CURRENT_TIME,
   });
 });
 
@@ -183,16 +184,24 @@ it("closes a sheet with typed text after Discard", async () => {
   expectButton("Retire");
 });
 
-it("taps the haptic once each for favourite, retire and restore", async () => {
-  const { services } = await openCard(buildCable());
+it.each([
+  ["a favourite", buildCable(), () => toggleCheckbox("Favourite Desk charger")],
+  [
+    "a retirement",
+    buildCable(),
+    async () => {
+      await pressButton("Retire");
+      await chooseOption("Lost");
+      await pressButton("Save");
+    },
+  ],
+  ["a restoration", buildRetiredCable(), () => pressButton("Restore")],
+])("triggers one haptic for %s", async (_action, cable, performAction) => {
+  const { services } = await openCard(cable);
 
-  await toggleCheckbox("Favourite Desk charger");
-  await pressButton("Retire");
-  await chooseOption("Lost");
-  await pressButton("Save");
-  await pressButton("Restore");
+  await performAction();
 
-  expect(services.triggerHaptic).toHaveBeenCalledTimes(3);
+  expect(services.triggerHaptic).toHaveBeenCalledTimes(1);
 });
 
 describe("a retired cable", () => {
@@ -217,6 +226,7 @@ describe("a retired cable", () => {
       retiredReason: null,
       retiredNote: null,
       retiredAt: null,
+      updatedAt: CURRENT_TIME,
     });
   });
 

@@ -155,17 +155,20 @@ describe("validation", () => {
     ["Name", 80, "80"],
     ["Purpose", 120, "120"],
     ["Notes", 2000, "2,000"],
-  ])("keeps an overlong %s whole, with a counter and an error", async (label, limit, limitText) => {
-    await renderApp(PREFILLED_FORM);
-    const text = "a".repeat(limit + 1);
+  ])(
+    "keeps all of an overlong %s, with a counter and an error",
+    async (label, limit, limitText) => {
+      await renderApp(PREFILLED_FORM);
+      const text = "a".repeat(limit + 1);
 
-    await typeText(label, text);
-    await pressButton("Save");
+      await typeText(label, text);
+      await pressButton("Save");
 
-    expectText(`Use at most ${limitText} characters`);
-    expectText(new RegExp(`1 / ${limitText}$`));
-    expect(getField(label)).toHaveDisplayValue(text);
-  });
+      expectText(`Use at most ${limitText} characters`);
+      expectText(new RegExp(`1 / ${limitText}$`));
+      expect(getField(label)).toHaveDisplayValue(text);
+    },
+  );
 
   it("scrolls to the first field with an error", async () => {
     await renderApp(PREFILLED_FORM);

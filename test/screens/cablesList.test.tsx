@@ -1,6 +1,5 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 import * as cableDescriptions from "@/entities/cable/describeCable";
-import { SEARCH_DEBOUNCE_MS } from "@/entities/cable/useCableSearch";
 import { generateCatalogue } from "../../dev/samples/generatedCatalogue";
 import {
   buildCable,
@@ -59,7 +58,7 @@ it("applies a search 200 ms after the last keystroke", async () => {
   await renderList();
 
   fireEvent.changeText(getField("Search cables"), "tv");
-  await advanceTime(SEARCH_DEBOUNCE_MS - 1);
+  await advanceTime(199);
   expect(getListedCableNames()).toHaveLength(2);
   await advanceTime(1);
 
@@ -77,13 +76,21 @@ it("does not bring back a cleared search when typing resumes at once", async () 
   expect(getListedCableNames()).toHaveLength(2);
 });
 
-it("sorts and stores the chosen sort", async () => {
-  const { repository } = await renderList();
+it("reorders the list by the chosen sort", async () => {
+  await renderList();
 
   await pressButton("Sort");
   await chooseOption("Length");
 
   expect(getListedCableNames()).toEqual(["Desk charger", "HDMI TV"]);
+});
+
+it("stores the chosen sort", async () => {
+  const { repository } = await renderList();
+
+  await pressButton("Sort");
+  await chooseOption("Length");
+
   expect(repository.getSnapshot().settings).toEqual({ listSort: "length" });
 });
 
@@ -168,6 +175,16 @@ describe("filters", () => {
     expect(getListedCableNames()).toHaveLength(2);
   });
 
+  it("keep an exact bound through a change of unit", async () => {
+    const { repository } = await renderList({ unit: "imperial", listFilters: { minLengthCm: 99 } });
+    await pressButton(/^Filters/);
+
+    await toggleCheckbox("Condition: Worn");
+    await pressButton(/^Show/);
+
+    expect(repository.getSnapshot().settings.listFilters.minLengthCm).toBe(99);
+  });
+
   it("drop a stored location that no longer exists", async () => {
     await renderList({ listFilters: { locationIds: ["deleted"] } });
 
@@ -199,6 +216,7 @@ it("reopens the Retire sheet with no reason selected", async () => {
   await performRowAction(/^HDMI TV/, "Retire");
   await chooseOption("Lost");
   await pressButton("Cancel");
+  await pressButton("Discard");
 
   await performRowAction(/^Desk charger/, "Retire");
 

@@ -9,7 +9,7 @@ import {
   pressButton,
   typeText,
 } from "../support/interactions";
-import { renderApp } from "../support/renderApp";
+import { CURRENT_TIME, renderApp } from "../support/renderApp";
 
 it("groups devices by kind", async () => {
   await renderApp("/devices", {
@@ -44,7 +44,7 @@ describe("the form", () => {
       .devices[0].ports.map(({ connector, count }) => [connector, count]);
   }
 
-  it("adds no port unasked", async () => {
+  it("saves no port by default", async () => {
     expect(await saveNewDevice(async () => undefined)).toEqual([]);
   });
 
@@ -124,4 +124,22 @@ it("deletes a device after a confirmation and returns to the list", async () => 
   await pressButton("Delete");
 
   expectText("No devices yet");
+});
+
+it("counts every port of a connector", async () => {
+  const device = buildDevice(["hdmi"]);
+  await renderApp("/devices", {
+    devices: [{ ...device, ports: [{ ...device.ports[0], count: 3 }] }],
+  });
+
+  expectButton("Work laptop, 3 ports, 3 without a cable");
+});
+
+it("changes only updatedAt when a device is saved unedited", async () => {
+  const device = buildDevice(["hdmi"]);
+  const { repository } = await renderApp(`/devices/${device.id}/edit`, { devices: [device] });
+
+  await pressButton("Save");
+
+  expect(repository.getSnapshot().devices).toEqual([{ ...device, updatedAt: CURRENT_TIME }]);
 });

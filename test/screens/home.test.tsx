@@ -48,7 +48,7 @@ it("replaces the filters, the search and the segment of Cables on See all", asyn
     settings: { listFilters: { favouritesOnly: true } },
   });
   await searchCables("frayed");
-  await chooseOption("Retired 1");
+  await chooseOption(/^Retired/);
   await openTab("Home");
 
   await pressButton("See all HDMI");

@@ -1,19 +1,21 @@
-import { MAX_IMPORT_BYTES } from "@/domain/transfer/importFile";
 import {
   buildCatalogue,
   buildHdmiCable,
   buildLinkedSnapshot,
   buildRetiredCable,
   buildSnapshot,
+  getNames,
 } from "../support/builders";
-import { buildExportDocument, encodeJson, encodeText } from "../support/files";
+import { buildExportDocument, createPickedFile, encodeJson, encodeText } from "../support/files";
 import {
   expectButton,
+  expectNoText,
   expectText,
   getListedCableNames,
   pressButton,
+  typeText,
 } from "../support/interactions";
-import { renderApp } from "../support/renderApp";
+import { renderApp, restartApp } from "../support/renderApp";
 
 const { snapshot } = buildLinkedSnapshot();
 const document = buildExportDocument(snapshot);
@@ -25,15 +27,11 @@ async function pickImportFile(file, records = existingRecords) {
   return repository;
 }
 
-function createPickedFile(bytes) {
-  return { byteCount: 0, readBytes: async () => bytes };
-}
-
 it("shows the counts of the file and of what it replaces", async () => {
   await pickImportFile(createPickedFile(encodeJson(document)));
 
   expectText(
-    /^This file has 1 cable, 1 device, 2 locations and 1 custom connector\. It will replace your 2 cables\./,
+    /^This file has 1 cable, 1 device, 2 locations and 1 custom connector\..* It will replace your 2 cables\./,
   );
 });
 
@@ -75,7 +73,7 @@ it.each([
   ["is not a catalogue", encodeJson({ name: "package" }), /isn’t a Coilbox catalogue/],
   [
     "is from a newer version",
-    encodeJson({ format: document.format, formatVersion: 2 }),
+    encodeJson({ format: document.format, formatVersion: 99 }),
     /newer version of Coilbox/,
   ],
   [
@@ -88,7 +86,7 @@ it.each([
     encodeJson({ ...document, ports: Array(20_001).fill(0) }),
     /more than 20,000 ports/,
   ],
-  ["is over 32 MB but reports no size", new Uint8Array(MAX_IMPORT_BYTES + 1), /over 32 MB/],
+  ["is over 256 MB but reports no size", new Uint8Array(256 * 2 ** 20 + 1), /over 256 MB/],
 ])(
   "names the cause and changes nothing for a file that %s",
   async (_kind, bytes, expectedMessage) => {
@@ -99,17 +97,106 @@ it.each([
   },
 );
 
-it("refuses a file that reports over 32 MB without reading it", async () => {
-  const readBytes = jest.fn();
-
-  await pickImportFile({ byteCount: MAX_IMPORT_BYTES + 1, readBytes });
-
-  expectText(/over 32 MB/);
-  expect(readBytes).not.toHaveBeenCalled();
-});
-
 it("says when the file cannot be read", async () => {
-  await pickImportFile({ byteCount: 10, readBytes: () => Promise.reject(new Error("EIO")) });
+  await pickImportFile({
+    ...createPickedFile(),
+    readBytes: () => Promise.reject(new Error("EIO")),
+  });
 
   expectText(/^The file couldn’t be read/);
+});
+
+it("shows when the file was exported", async () => {
+  await pickImportFile(createPickedFile(encodeJson(document)));
+
+  expectText(/It was exported on 3 Jan 2027, 18:20\./);
+});
+
+it("refuses a file that reports over 256 MB without reading it", async () => {
+  const file = createPickedFile(new Uint8Array(), 256 * 2 ** 20 + 1);
+
+  await pickImportFile(file);
+
+  expectText(/over 256 MB/);
+  expect(file.readBytes).not.toHaveBeenCalled();
+});
+
+it.each([
+  ["valid", createPickedFile(encodeJson(document))],
+  ["invalid", createPickedFile(encodeText("name,length"))],
+  ["oversize", createPickedFile(new Uint8Array(), 2 ** 30)],
+])("releases the picker's copy of a file that is %s", async (_kind, file) => {
+  await pickImportFile(file);
+
+  expect(file.release).toHaveBeenCalledTimes(1);
+});
+
+describe("Undo last import", () => {
+  async function importEmptyFile() {
+    const repository = await pickImportFile(
+      createPickedFile(encodeJson(buildExportDocument())),
+      snapshot,
+    );
+    await pressButton("Replace");
+    return repository;
+  }
+
+  async function undoImport() {
+    await pressButton(/^Undo last import/);
+    await pressButton("Replace");
+  }
+
+  it("is not offered before an import", async () => {
+    await renderApp("/settings", snapshot);
+
+    expectNoText("Undo last import");
+  });
+
+  it("restores every record and setting after a restart", async () => {
+    const repository = await importEmptyFile();
+    await restartApp("/settings", repository);
+
+    await undoImport();
+
+    expect(buildCatalogue(repository.getSnapshot())).toEqual(buildCatalogue(snapshot));
+  });
+
+  it("confirms with the counts and the time of the copy", async () => {
+    await importEmptyFile();
+
+    await pressButton(/^Undo last import/);
+
+    expectText(
+      "This brings back the 1 cable, 1 device, 2 locations and 1 custom connector that you had on 10 Jan 2027, 9:30.",
+    );
+  });
+
+  it("keeps the copy when a second import replaces an empty catalogue", async () => {
+    const repository = await importEmptyFile();
+    await pressButton(/^Import catalogue/);
+    await pressButton("Import");
+
+    await undoImport();
+
+    expect(getNames(repository.getSnapshot().cables)).toEqual(["Desk charger"]);
+  });
+
+  it("is withdrawn once it has been used", async () => {
+    await importEmptyFile();
+
+    await undoImport();
+
+    expectNoText("Undo last import");
+  });
+
+  it("is withdrawn by an erase", async () => {
+    await importEmptyFile();
+    await pressButton(/^Erase all data/);
+    await typeText("Type ERASE to confirm", "ERASE");
+    await pressButton("Erase");
+
+    await pressButton("Settings");
+
+    expectNoText("Undo last import");
+  });
 });

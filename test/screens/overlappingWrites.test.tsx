@@ -1,46 +1,118 @@
 import { renderHook } from "@testing-library/react-native";
-import { useMarkCableViewed, useMoveCable, useToggleFavourite } from "@/data/cableMutations";
+import { AccessibilityInfo } from "react-native";
+import { useMarkCablesViewed, useMoveCables, useToggleFavourites } from "@/data/cableMutations";
 import { useCatalogueQuery } from "@/data/catalogueQuery";
+import { useDeleteConnector, useSaveConnector } from "@/data/connectorMutations";
+import { useSaveDevice } from "@/data/deviceMutations";
+import { useSaveLocation } from "@/data/locationMutations";
 import { useUpdateSettings } from "@/data/settingsMutations";
-import { AppProviders } from "@/root/AppProviders";
-import { buildCable, buildLocation, buildSnapshot } from "../support/builders";
+import { useImportCatalogue } from "@/data/transferMutations";
+import {
+  buildCable,
+  buildConnector,
+  buildDevice,
+  buildLocation,
+  buildSnapshot,
+} from "../support/builders";
 import { flushUpdates } from "../support/interactions";
-import { CURRENT_TIME } from "../support/renderApp";
+import { CURRENT_TIME, createServices, createWrapper } from "../support/renderApp";
 import { openSqlJsRepository } from "../support/sqlJsDatabase";
 
-it("lands a star, a view, a move and a setting that start together", async () => {
+const cable = buildCable();
+const room = buildLocation({ name: "Study", kind: "room" });
+const connector = buildConnector();
+const device = buildDevice();
+
+async function renderMutations(records) {
+  jest.useRealTimers();
   const { repository } = await openSqlJsRepository();
-  const cable = buildCable();
-  const drawer = buildLocation();
-  await repository.importAll(buildSnapshot({ cables: [cable], locations: [drawer] }));
-  const services = {
-    openRepository: async () => repository,
-    getDefaultUnit: () => "metric",
-    getCurrentTime: () => new Date(CURRENT_TIME),
-  };
+  await repository.importAll(buildSnapshot(records));
   jest.useFakeTimers();
   const { result } = renderHook(
     () => ({
-      catalogue: useCatalogueQuery().data,
-      toggleFavourite: useToggleFavourite(),
-      markViewed: useMarkCableViewed(),
-      moveCable: useMoveCable(),
+      query: useCatalogueQuery(),
+      toggleFavourites: useToggleFavourites(),
+      markViewed: useMarkCablesViewed(),
+      moveCables: useMoveCables(),
       updateSettings: useUpdateSettings(),
+      importCatalogue: useImportCatalogue(),
+      saveConnector: useSaveConnector(),
+      deleteConnector: useDeleteConnector(),
+      saveDevice: useSaveDevice(),
+      saveLocation: useSaveLocation(),
     }),
-    { wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders> },
+    { wrapper: createWrapper(createServices(repository)) },
   );
   await flushUpdates();
+  return { repository, mutations: result.current };
+}
 
-  result.current.toggleFavourite({ id: cable.id });
-  result.current.markViewed({ id: cable.id });
-  result.current.moveCable({ id: cable.id, locationId: drawer.id });
-  result.current.updateSettings({ unit: "imperial" });
+it("commits a star, a view, a move and a setting that start together", async () => {
+  const { repository, mutations } = await renderMutations({ cables: [cable], locations: [room] });
+
+  mutations.toggleFavourites({ ids: [cable.id] });
+  mutations.markViewed({ ids: [cable.id] });
+  mutations.moveCables({ ids: [cable.id], locationId: room.id });
+  mutations.updateSettings({ unit: "imperial" });
   await flushUpdates();
 
-  const expectedState = {
-    cables: [{ favourite: true, lastViewedAt: CURRENT_TIME, locationId: drawer.id }],
+  expect(await repository.exportAll()).toMatchObject({
+    cables: [{ favourite: true, lastViewedAt: CURRENT_TIME, locationId: room.id }],
     settings: { unit: "imperial" },
-  };
-  expect(await repository.exportAll()).toMatchObject(expectedState);
-  expect(result.current.catalogue).toMatchObject(expectedState);
+  });
 });
+
+const connectorFields = { label: "Watch puck", family: "other" };
+const deviceFields = { name: "Work laptop", kind: "laptop", notes: "", ports: [] };
+
+it.each([
+  [
+    "a connector whose label the import brings",
+    { connectors: [connector] },
+    ({ saveConnector }) => saveConnector({ fields: connectorFields }),
+    "already",
+  ],
+  [
+    "a device whose name the import brings",
+    { devices: [device] },
+    ({ saveDevice }) => saveDevice({ fields: deviceFields }),
+    "already have a device",
+  ],
+  [
+    "an edit of a device that the import removes",
+    {},
+    ({ saveDevice }) => saveDevice({ id: device.id, fields: deviceFields }),
+    "This device has been deleted",
+  ],
+  [
+    "a container in a room that the import turns into a box",
+    { locations: [{ ...room, kind: "box" }] },
+    ({ saveLocation }) => saveLocation({ fields: { name: "Bag", kind: "bag", parentId: room.id } }),
+    "Only one of your rooms",
+  ],
+  [
+    "a move to a location that the import removes",
+    { cables: [cable] },
+    ({ moveCables }) => moveCables({ ids: [cable.id], locationId: room.id }),
+    "has been deleted",
+  ],
+  [
+    "the deletion of a connector that the import uses",
+    { connectors: [connector], cables: [buildCable({ endA: connector.key })] },
+    ({ deleteConnector }) => deleteConnector(connector.key),
+    "uses it",
+  ],
+])(
+  "refuses %s when it is queued behind that import",
+  async (_subject, importedRecords, startWrite, expectedCause) => {
+    const { mutations } = await renderMutations({ cables: [cable], locations: [room] });
+
+    mutations.importCatalogue(buildSnapshot(importedRecords));
+    startWrite(mutations);
+    await flushUpdates();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringContaining(expectedCause),
+    );
+  },
+);

@@ -7,6 +7,7 @@ import {
   buildHdmiCable,
   buildLinkedSnapshot,
   buildRetiredCable,
+  getNames,
 } from "../support/builders";
 import { buildExportDocument } from "../support/files";
 import {
@@ -25,7 +26,7 @@ import { CURRENT_TIME, renderApp } from "../support/renderApp";
 
 describe("the length unit", () => {
   it("defaults from the locale", async () => {
-    await renderApp("/settings", {}, { getDefaultUnit: () => "imperial" });
+    await renderApp("/settings", {}, { getDefaultUnitSystem: () => "imperial" });
 
     expectChosen("Imperial");
   });
@@ -80,6 +81,35 @@ describe("custom connectors", () => {
     await typeText("Connector name", "Band clip");
     await pressButton("Save");
     await pressButton("Back");
+    await pressButton("Back");
+    await openTab("Cables");
+
+    expect(getListedCableNames()).toEqual(["Desk charger"]);
+  });
+
+  it("store the new name of the cables that were named after them", async () => {
+    const { repository } = await renderApp("/settings/connectors", {
+      connectors: [connector],
+      cables: [buildCable({ name: "Watch puck to USB-C", endA: connector.key })],
+    });
+    await pressButton(/^Watch puck/);
+
+    await typeText("Connector name", "Band clip");
+    await pressButton("Save");
+
+    expect(getNames(repository.getSnapshot().cables)).toEqual(["Band clip to USB-C"]);
+  });
+
+  it("leave the saved filters when they are deleted", async () => {
+    await renderApp("/settings/connectors", {
+      connectors: [connector],
+      cables: [buildCable()],
+      settings: { listFilters: { connectors: [connector.key] } },
+    });
+    await pressButton(/^Watch puck/);
+    await pressButton("Delete connector");
+    await pressButton("Delete");
+
     await pressButton("Back");
     await openTab("Cables");
 

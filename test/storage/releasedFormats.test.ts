@@ -7,9 +7,11 @@ import { buildExportDocument, encodeText, readFixture } from "../support/files";
 import { openSqlJsRepository } from "../support/sqlJsDatabase";
 
 // Both fixtures hold the same catalogue, as version 1.0.0 wrote it. Never regenerate them.
-const { exportedAt: _exportedAt, ...releasedCatalogue } = JSON.parse(
-  readFixture("export-v1.json").toString(),
-);
+const {
+  exportedAt: _exportedAt,
+  formatVersion: _formatVersion,
+  ...releasedCatalogue
+} = JSON.parse(readFixture("export-v1.json").toString());
 
 it("opens a version 1 database whole", async () => {
   const { repository } = await openSqlJsRepository(readFixture("database-v1.sqlite"));
@@ -18,7 +20,7 @@ it("opens a version 1 database whole", async () => {
 });
 
 it("imports a version 1 export file whole", () => {
-  const snapshot = parseImportFile(Uint8Array.from(readFixture("export-v1.json")));
+  const { snapshot } = parseImportFile(Uint8Array.from(readFixture("export-v1.json")));
 
   expect(buildExportDocument(snapshot)).toMatchObject(releasedCatalogue);
 });
@@ -31,7 +33,7 @@ it("reproduces any valid catalogue through export, import and SQLite", async () 
       const catalogue = buildCatalogue(snapshot);
 
       await repository.importAll(
-        parseImportFile(encodeText(createExportFile(catalogue, new Date()).content)),
+        parseImportFile(encodeText(createExportFile(catalogue, new Date()).content)).snapshot,
       );
 
       expect(buildCatalogue(await repository.exportAll())).toEqual(catalogue);

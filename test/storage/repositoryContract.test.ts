@@ -121,16 +121,52 @@ describe.each([
       });
     });
 
+    it("applies the changes of several tables together", async () => {
+      const newCable = buildCable({ endA: "custom-clip" });
+
+      await repository.applyChanges({
+        connectors: { saved: [buildConnector({ key: "custom-clip" })] },
+        cables: { saved: [newCable], deletedKeys: [cable.id] },
+      });
+
+      expect(await repository.cables.list()).toEqual([newCable]);
+    });
+
+    it("applies none of the changes when one is rejected", async () => {
+      const cables = {
+        saved: [buildCable(), buildCable({ locationId: "missing" })],
+        deletedKeys: [cable.id],
+      };
+
+      await expect(repository.applyChanges({ cables })).rejects.toThrow(StorageError);
+
+      expect(await repository.cables.list()).toEqual([cable]);
+    });
+
+    it("returns the backup of an import", async () => {
+      await repository.importAll(EMPTY_SNAPSHOT, "content");
+
+      expect([await repository.hasBackup(), await repository.getBackup()]).toEqual([
+        true,
+        "content",
+      ]);
+    });
+
+    it("erases the backup", async () => {
+      await repository.importAll(snapshot, "content");
+
+      await repository.eraseAll();
+
+      expect([await repository.hasBackup(), await repository.getBackup()]).toEqual([
+        false,
+        undefined,
+      ]);
+    });
+
     it("keeps the cables of a renamed location", async () => {
       await repository.locations.save({ ...drawer, name: "Top drawer" });
 
       expect(await repository.cables.get(cable.id)).toEqual(cable);
-    });
-
-    it("saves a connector together with its changed cables", async () => {
-      await repository.connectors.save(connector, [{ ...cable, name: "Renamed" }]);
-
-      expect(await repository.cables.get(cable.id)).toMatchObject({ name: "Renamed" });
     });
 
     it.each([

@@ -1,4 +1,7 @@
 import fc from "fast-check";
+import { StorageError } from "@/data/storageError";
+import { createRevisionChanges, invertRevisions } from "@/domain/cable/cableRevision";
+import { findRecord } from "@/domain/record";
 import {
   buildCable,
   buildCatalogue,
@@ -21,11 +24,39 @@ it("leaves the fake and SQLite identical, with no dangling reference, after any 
     recordArbitrary.map((record) => (repository) => repository[table].save(record));
   const createDelete = (table, keyArbitrary) =>
     keyArbitrary.map((key) => (repository) => repository[table].delete(key));
+  const cableArbitrary = fc
+    .record({ id, endA: connectorKey, locationId: optionalId })
+    .map(buildCable);
+  const batchArbitrary = fc.record({
+    cables: fc
+      .record({
+        saved: fc.uniqueArray(cableArbitrary, { selector: (cable) => cable.id }),
+        deletedKeys: fc.uniqueArray(id),
+      })
+      .map(({ saved, deletedKeys }) => ({
+        saved: saved.filter((cable) => !deletedKeys.includes(cable.id)),
+        deletedKeys,
+      })),
+    connectors: fc.record({
+      saved: fc.array(fc.record({ key: customKey }).map(buildConnector), { maxLength: 1 }),
+    }),
+  });
+  const createUndoneBatch = (changes) => async (repository) => {
+    const previous = buildCatalogue(await repository.exportAll());
+    await repository.applyChanges(changes);
+    const current = buildCatalogue(await repository.exportAll());
+    const revisions = ["1", "2", "3"].map((cableId) => ({
+      id: cableId,
+      before: findRecord(previous.cables, cableId),
+      after: findRecord(current.cables, cableId),
+    }));
+    await repository.applyChanges(createRevisionChanges(invertRevisions(revisions, current)));
+    expect(buildCatalogue(await repository.exportAll()).cables).toEqual(previous.cables);
+  };
   const operation = fc.oneof(
-    createSave(
-      "cables",
-      fc.record({ id, endA: connectorKey, locationId: optionalId }).map(buildCable),
-    ),
+    batchArbitrary.map((changes) => (repository) => repository.applyChanges(changes)),
+    batchArbitrary.map(createUndoneBatch),
+    createSave("cables", cableArbitrary),
     createSave("connectors", fc.record({ key: customKey }).map(buildConnector)),
     createSave(
       "devices",
@@ -41,7 +72,7 @@ it("leaves the fake and SQLite identical, with no dangling reference, after any 
     createDelete("locations", id),
     fc.constantFrom(
       (repository) => repository.eraseAll(),
-      (repository) => repository.importAll(snapshot),
+      (repository) => repository.importAll(snapshot, "backup"),
     ),
   );
 
@@ -51,8 +82,12 @@ it("leaves the fake and SQLite identical, with no dangling reference, after any 
       for (const runOperation of operations) {
         const [fakeOutcome, sqliteOutcome] = await Promise.all(
           repositories.map(async (repository) => ({
-            errorCode: await runOperation(repository).catch((error) => error.code),
+            errorCode: await runOperation(repository).catch((error) => {
+              if (!(error instanceof StorageError)) throw error;
+              return error.code;
+            }),
             catalogue: buildCatalogue(await repository.exportAll()),
+            backup: await repository.getBackup(),
           })),
         );
         expect(sqliteOutcome).toEqual(fakeOutcome);

@@ -17,6 +17,7 @@ it.each([1, 40, 600, 3000])(
         connectors: [buildConnector({ label: marker })],
         settings: { listFilters: { connectors: [marker] } },
       }),
+      marker.repeat(cableCount * 50),
     );
     // Rows that grow and shrink move between pages and onto overflow pages.
     for (const [index, record] of cables.slice(0, 200).entries()) {

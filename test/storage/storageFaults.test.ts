@@ -1,8 +1,11 @@
+import { range } from "es-toolkit";
 import { StorageError } from "@/data/storageError";
+import { createRevisionChanges, invertRevisions } from "@/domain/cable/cableRevision";
 import { migrateDatabase } from "@/storage/migrations";
 import { openSqliteRepository } from "@/storage/sqliteRepository";
 import { generateCatalogue } from "../../dev/samples/generatedCatalogue";
 import { buildCable, buildCatalogue, buildDevice, buildLinkedSnapshot } from "../support/builders";
+import { readFixture } from "../support/files";
 import { openSqlJsDatabase, openSqlJsRepository } from "../support/sqlJsDatabase";
 
 const { snapshot, room, drawer, connector, cable, device } = buildLinkedSnapshot();
@@ -35,6 +38,18 @@ async function openLinkedRepository() {
   return target;
 }
 
+// One deletion, and more new cables than one statement holds.
+const revisions = [
+  { id: cable.id, before: cable },
+  ...range(250).map((index) => ({ id: `new-${index}`, after: buildCable({ id: `new-${index}` }) })),
+];
+
+async function openRevisedRepository() {
+  const target = await openLinkedRepository();
+  await target.repository.applyChanges(createRevisionChanges(revisions));
+  return target;
+}
+
 describe.each([
   [
     "saving a device with ports",
@@ -60,14 +75,33 @@ describe.each([
     "renaming a connector",
     openLinkedRepository,
     ({ repository }) =>
-      repository.connectors.save({ ...connector, label: "Clip" }, [
-        { ...cable, name: "Clip lead" },
-      ]),
+      repository.applyChanges({
+        connectors: { saved: [{ ...connector, label: "Clip" }] },
+        cables: { saved: [{ ...cable, name: "Clip lead" }] },
+      }),
+  ],
+  [
+    "a batch write",
+    openLinkedRepository,
+    ({ repository }) => repository.applyChanges(createRevisionChanges(revisions)),
+  ],
+  [
+    "undoing a batch write",
+    openRevisedRepository,
+    async ({ repository }) => {
+      const catalogue = buildCatalogue(await repository.exportAll());
+      await repository.applyChanges(createRevisionChanges(invertRevisions(revisions, catalogue)));
+    },
+  ],
+  [
+    "migrating a version 1 database",
+    async () => ({ database: await openSqlJsDatabase(readFixture("database-v1.sqlite")) }),
+    ({ database }) => migrateDatabase(database),
   ],
   [
     "importing",
     openLinkedRepository,
-    ({ repository }) => repository.importAll(generateCatalogue(250)),
+    ({ repository }) => repository.importAll(generateCatalogue(250), "backup"),
   ],
   ["erasing", openLinkedRepository, ({ repository }) => repository.eraseAll()],
   [
@@ -128,14 +162,14 @@ describe("on a full disk", () => {
     });
   });
 
-  it("the catalogue stays whole", async () => {
+  it("the catalogue is unchanged", async () => {
     const { repository } = await importUntilFull();
 
     expect(buildCatalogue(await repository.exportAll())).toEqual(buildCatalogue(snapshot));
   });
 });
 
-it("lands the overlapping writes around one that fails", async () => {
+it("commits the overlapping writes around one that fails", async () => {
   const { repository } = await openSqlJsRepository();
 
   const results = await Promise.allSettled([

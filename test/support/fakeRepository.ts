@@ -1,18 +1,11 @@
 import type { CatalogueRepository } from "@/data/repository";
 import { StorageError, type StorageErrorCode } from "@/data/storageError";
 import { type CatalogueSnapshot, EMPTY_SNAPSHOT } from "@/domain/catalogue";
+import type { CatalogueChanges } from "@/domain/catalogueChanges";
 import { CUSTOM_KEY_PREFIX } from "@/domain/connector/connector";
-
-type Table = "cables" | "connectors" | "devices" | "locations";
 
 function getKey(record) {
   return record.id ?? record.key;
-}
-
-function upsertRecords(records, changedRecords) {
-  return [
-    ...new Map([...records, ...changedRecords].map((record) => [getKey(record), record])).values(),
-  ];
 }
 
 /** Returns the location ids and custom connector keys that are referred to but do not exist. */
@@ -34,73 +27,86 @@ export function findDanglingReferences({
   ].filter((key) => key !== null && !existingKeys.has(key));
 }
 
-/** An in-memory `CatalogueRepository` that can be told to fail its next write. */
+function applyTableChanges(records, { saved = [], deletedKeys = [] } = {}) {
+  const recordsByKey = new Map([...records, ...saved].map((record) => [getKey(record), record]));
+  for (const key of deletedKeys) recordsByKey.delete(key);
+  return [...recordsByKey.values()];
+}
+
+function applySnapshotChanges(snapshot: CatalogueSnapshot, changes: CatalogueChanges) {
+  const clearReference = (field) => (record) =>
+    changes.locations?.deletedKeys?.includes(record[field]) ? { ...record, [field]: null } : record;
+  return {
+    cables: applyTableChanges(snapshot.cables, changes.cables).map(clearReference("locationId")),
+    connectors: applyTableChanges(snapshot.connectors, changes.connectors),
+    devices: applyTableChanges(snapshot.devices, changes.devices),
+    locations: applyTableChanges(snapshot.locations, changes.locations).map(
+      clearReference("parentId"),
+    ),
+    settings: { ...snapshot.settings, ...changes.settings },
+  };
+}
+
+/** An in-memory `CatalogueRepository` that can be told to fail or to pause its next write. */
 export function createFakeRepository(initialSnapshot: CatalogueSnapshot = EMPTY_SNAPSHOT) {
-  let state = initialSnapshot;
-  let nextFailureCode: StorageErrorCode | null = null;
+  let state = { snapshot: initialSnapshot, backup: undefined };
+  let interceptWrite: (() => Promise<void>) | undefined;
 
-  async function commitChanges(changes: Partial<CatalogueSnapshot>) {
-    const failureCode = nextFailureCode;
-    nextFailureCode = null;
-    if (failureCode) throw new StorageError(failureCode, "failNextWrite was called");
+  async function commitState(createState) {
+    const intercept = interceptWrite;
+    interceptWrite = undefined;
+    await intercept?.();
 
-    const nextState = { ...state, ...changes };
-    const danglingKeys = findDanglingReferences(nextState);
+    const nextState = createState();
+    const danglingKeys = findDanglingReferences(nextState.snapshot);
     if (danglingKeys.length > 0)
       throw new StorageError("constraint", `Dangling references: ${danglingKeys}`);
     state = nextState;
   }
 
-  function omitRecord(table: Table, key: string) {
-    return state[table].filter((record) => getKey(record) !== key);
-  }
+  const applyChanges = (changes) =>
+    commitState(() => ({ ...state, snapshot: applySnapshotChanges(state.snapshot, changes) }));
 
-  function createStore(table: Table) {
+  function createStore(table) {
     return {
-      list: async () => [...state[table]],
-      get: async (key) => state[table].find((record) => getKey(record) === key) ?? null,
-      save: (record) => commitChanges({ [table]: upsertRecords(state[table], [record]) }),
-      delete: (key) => commitChanges({ [table]: omitRecord(table, key) }),
+      list: async () => [...state.snapshot[table]],
+      get: async (key) => state.snapshot[table].find((record) => getKey(record) === key) ?? null,
+      save: (record) => applyChanges({ [table]: { saved: [record] } }),
+      delete: (key) => applyChanges({ [table]: { deletedKeys: [key] } }),
     };
   }
 
   const repository: CatalogueRepository = {
     cables: createStore("cables"),
-    connectors: {
-      ...createStore("connectors"),
-      save: (connector, changedCables = []) =>
-        commitChanges({
-          connectors: upsertRecords(state.connectors, [connector]),
-          cables: upsertRecords(state.cables, changedCables),
-        }),
-    },
+    connectors: createStore("connectors"),
     devices: createStore("devices"),
-    locations: {
-      ...createStore("locations"),
-      delete: (id) =>
-        commitChanges({
-          cables: state.cables.map((cable) =>
-            cable.locationId === id ? { ...cable, locationId: null } : cable,
-          ),
-          locations: omitRecord("locations", id).map((location) =>
-            location.parentId === id ? { ...location, parentId: null } : location,
-          ),
-        }),
-    },
+    locations: createStore("locations"),
     settings: {
-      get: async () => state.settings,
-      save: (changes) => commitChanges({ settings: { ...state.settings, ...changes } }),
+      get: async () => state.snapshot.settings,
+      save: (settings) => applyChanges({ settings }),
     },
-    exportAll: async () => state,
-    importAll: commitChanges,
-    eraseAll: () => commitChanges(EMPTY_SNAPSHOT),
+    applyChanges,
+    exportAll: async () => state.snapshot,
+    importAll: (snapshot, backup) => commitState(() => ({ snapshot, backup })),
+    getBackup: async () => state.backup,
+    hasBackup: async () => state.backup !== undefined,
+    eraseAll: () => commitState(() => ({ snapshot: EMPTY_SNAPSHOT })),
   };
 
   return {
     ...repository,
-    getSnapshot: () => state,
+    getSnapshot: () => state.snapshot,
     failNextWrite(code: StorageErrorCode = "unknown") {
-      nextFailureCode = code;
+      interceptWrite = () => Promise.reject(new StorageError(code, "failNextWrite was called"));
+    },
+    /** Returns the function that lets the write proceed. */
+    pauseNextWrite() {
+      let resumeWrite: () => void;
+      const resumption = new Promise<void>((resolve) => {
+        resumeWrite = resolve;
+      });
+      interceptWrite = () => resumption;
+      return resumeWrite;
     },
   };
 }

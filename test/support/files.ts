@@ -20,3 +20,12 @@ export function encodeJson(value: unknown) {
 export function buildExportDocument(records: Partial<CatalogueSnapshot> = {}) {
   return JSON.parse(createExportFile(buildCatalogue(records), new Date(TIMESTAMP)).content);
 }
+
+export function createPickedFile(bytes: Uint8Array, byteCount = 0) {
+  return { byteCount, readBytes: jest.fn(async () => bytes), release: jest.fn() };
+}
+
+/** Returns a `pickFile` service whose file is the export of `records`. */
+export function createFilePicker(records: Partial<CatalogueSnapshot> = {}) {
+  return async () => createPickedFile(encodeJson(buildExportDocument(records)));
+}

@@ -1,6 +1,5 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 import { Platform } from "react-native";
-import { SEARCH_DEBOUNCE_MS } from "@/entities/cable/useCableSearch";
 import { advanceTime } from "./renderApp";
 
 type Name = string | RegExp;
@@ -20,7 +19,8 @@ export const pressButton = (name: Name) => pressControl("button", name);
 export const chooseOption = (name: Name) => pressControl("radio", name);
 export const toggleCheckbox = (name: Name) => pressControl("checkbox", name);
 export const toggleSwitch = (name: Name) => pressControl("switch", name);
-export const openTab = (name: Name) => pressControl(Platform.OS === "ios" ? "button" : "tab", name);
+export const openTab = (name: string) =>
+  pressControl(Platform.OS === "ios" ? "button" : "tab", new RegExp(`^${name}, (tab, )?\\d of 5$`));
 
 /** Presses a button twice before any render or write can finish. */
 export async function pressButtonTwice(name: Name) {
@@ -41,7 +41,7 @@ export async function typeText(label: string, text: string) {
 
 export async function searchCables(query: string) {
   await typeText("Search cables", query);
-  await advanceTime(SEARCH_DEBOUNCE_MS);
+  await advanceTime(200);
 }
 
 /** Presses the tile of a connector in the open picker. A recent connector has two. */
@@ -97,4 +97,16 @@ export function expectButton(name: Name) {
 
 export function expectChosen(name: Name) {
   expect(screen.getByRole("radio", { name })).toBeChecked();
+}
+
+/** Includes a toast behind a dialog, whose modality hides its siblings from queries. */
+export function expectToast(text: Name) {
+  expect(screen.getByRole("alert", { includeHiddenElements: true })).toHaveTextContent(text, {
+    exact: false,
+  });
+}
+
+/** Returns the names of the screens in the root stack, from the bottom up. */
+export function getStackedRouteNames() {
+  return screen.getRouterState().routes[0].state.routes.map(({ name }) => name);
 }

@@ -1,5 +1,5 @@
 import { Children, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { cornerRadius, getTint, palette, sizes, spacing, type Tone } from "@/theme/tokens";
 import { ActionGradient } from "./ActionGradient";
 import { AppText } from "./AppText";
@@ -14,6 +14,8 @@ interface ButtonProps {
   variant?: ButtonVariant;
   icon?: IconName;
   disabled?: boolean;
+  /** Shows a spinner in place of the label. */
+  isBusy?: boolean;
 }
 
 const TONES: Record<ButtonVariant | "disabled", Tone> = {
@@ -29,22 +31,31 @@ export function Button({
   variant = "primary",
   icon,
   disabled = false,
+  isBusy = false,
 }: ButtonProps): ReactElement {
   const appearance = disabled ? "disabled" : variant;
   return (
     <Touchable
       label={label}
       onPress={onPress}
-      disabled={disabled}
+      disabled={disabled || isBusy}
+      aria-busy={isBusy}
       style={[styles.button, styles[appearance]]}
     >
       {appearance === "primary" && <ActionGradient borderRadius={cornerRadius.card} />}
-      <View style={styles.content}>
+      <View style={[styles.content, isBusy && styles.hidden]}>
         {icon && <Icon name={icon} tone={TONES[appearance]} />}
         <AppText variant="button" tone={TONES[appearance]} align="center">
           {label}
-        </AppText>
+        </AppText>{" "}
       </View>
+      {isBusy && (
+        <ActivityIndicator
+          aria-hidden
+          color={palette[TONES[appearance]]}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </Touchable>
   );
 }
@@ -82,6 +93,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: spacing.sm,
   },
+  hidden: { opacity: 0 },
   primary: {},
   secondary: {
     backgroundColor: palette.surface,

@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useToastClearance } from "@/components/overlay/ToastProvider";
+import { useTabBarHeight } from "@/components/screen/Screen";
 import { cornerRadius, shadows, sizes, spacing } from "@/theme/tokens";
 import { ActionGradient } from "./ActionGradient";
 import { Icon } from "./Icon";
@@ -8,6 +10,7 @@ import { Touchable } from "./Touchable";
 /** The bottom padding that lets a list scroll its last row clear of the button. */
 export const FLOATING_BUTTON_CLEARANCE = sizes.floatingButton + 2 * spacing.lg;
 
+/** The main action of a tab. */
 export function FloatingButton({
   label,
   onPress,
@@ -15,6 +18,8 @@ export function FloatingButton({
   label: string;
   onPress: () => void;
 }): ReactElement {
+  useToastClearance(useTabBarHeight() + spacing.lg + sizes.floatingButton);
+
   return (
     <Touchable label={label} onPress={onPress} style={styles.button}>
       <ActionGradient borderRadius={cornerRadius.pill} />

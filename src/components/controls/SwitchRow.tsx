@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { cornerRadius, palette, sizes, spacing } from "@/theme/tokens";
+import { StyleSheet, Switch, View } from "react-native";
+import { palette, sizes, spacing } from "@/theme/tokens";
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
 
@@ -21,8 +21,13 @@ export function SwitchRow({ label, isOn, onChange }: SwitchRowProps): ReactEleme
       style={styles.row}
     >
       <AppText variant="rowTitle">{label}</AppText>
-      <View style={[styles.track, isOn && styles.trackOn]}>
-        <View style={styles.thumb} />
+      <View aria-hidden style={styles.switch}>
+        <Switch
+          value={isOn}
+          trackColor={{ false: palette.borderStrong, true: palette.accent }}
+          thumbColor={palette.primary}
+          ios_backgroundColor={palette.borderStrong}
+        />
       </View>
     </Touchable>
   );
@@ -36,18 +41,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.touchTarget,
   },
-  track: {
-    width: 50,
-    padding: 3,
-    alignItems: "flex-start",
-    borderRadius: cornerRadius.pill,
-    backgroundColor: palette.borderStrong,
-  },
-  trackOn: { alignItems: "flex-end", backgroundColor: palette.accent },
-  thumb: {
-    width: 24,
-    height: 24,
-    borderRadius: cornerRadius.pill,
-    backgroundColor: palette.primary,
-  },
+  switch: { pointerEvents: "none" },
 });

@@ -7,6 +7,7 @@ import Animated, {
   withSpring,
 } from "react-native-reanimated";
 import { animation } from "@/theme/tokens";
+import { useDoubleTapGuard } from "./DoubleTapGuard";
 
 const SpringPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -15,6 +16,8 @@ export interface TouchableProps
   /** The accessible name. */
   label: string;
   onPress: () => void;
+  /** Accepts a double tap as two presses. Only for a control that stays where it is. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,9 +26,11 @@ export function Touchable({
   label,
   role = "button",
   onPress,
+  isRepeatable = false,
   style,
   ...props
 }: TouchableProps): ReactElement {
+  const blockSecondTap = useDoubleTapGuard();
   const isPressed = useSharedValue(false);
   const pressedScale = useReducedMotion() ? 1 : animation.pressedScale;
   const feedbackStyle = useAnimatedStyle(() => ({
@@ -37,7 +42,10 @@ export function Touchable({
     <SpringPressable
       role={role}
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        if (!isRepeatable) blockSecondTap(event);
+        onPress();
+      }}
       onPressIn={() => isPressed.set(true)}
       onPressOut={() => isPressed.set(false)}
       style={[style, feedbackStyle]}

@@ -16,8 +16,9 @@ interface TextFieldProps<Values extends FieldValues, Output> extends InputBoxPro
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
   characterLimit: number;
-  /** Shown until the text nears `characterLimit`. Without a hint, the counter always shows. */
+  /** Shown until the counter replaces it. */
   hint?: string;
+  counter?: "near-limit" | "always";
 }
 
 /** A labelled text field of a form, with its counter and its error. */
@@ -26,17 +27,18 @@ export function TextField<Values extends FieldValues, Output>({
   name,
   characterLimit,
   hint,
+  counter = "near-limit",
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   const characterCount = countCharacters(sanitizeText(field.value));
   const isCounterVisible =
-    hint === undefined || characterCount > characterLimit * COUNTER_THRESHOLD_RATIO;
-  const counter = `${formatInteger(characterCount)} / ${formatInteger(characterLimit)}`;
+    counter === "always" || characterCount > characterLimit * COUNTER_THRESHOLD_RATIO;
+  const counterText = `${formatInteger(characterCount)} / ${formatInteger(characterLimit)}`;
   return (
     <Field
       label={inputProps.label}
-      hint={isCounterVisible ? counter : hint}
+      hint={isCounterVisible ? counterText : hint}
       error={fieldState.error?.message}
     >
       <InputBox

@@ -1,21 +1,37 @@
-import type { FieldErrors, FieldValues, UseFormReturn } from "react-hook-form";
-import { useSubmitLock } from "@/components/controls/useSubmitLock";
+import {
+  type FieldErrors,
+  type FieldValues,
+  type UseFormReturn,
+  useFormState,
+} from "react-hook-form";
+import {
+  type ClosingAction,
+  runClosingAction,
+  type SubmitOutcome,
+  useSubmitLock,
+} from "./useSubmitLock";
 
-/** Resolves to true when the form is closing, so that it accepts no further submission. */
-type SaveHandler<Output> = (values: Output) => Promise<boolean>;
+export interface FormSubmission<Output> {
+  isDirty: boolean;
+  isBusy: boolean;
+  /** Validates the form and runs the action for its values, once for a double press. */
+  submitForm: <Result>(createAction: (values: Output) => ClosingAction<Result>) => Promise<void>;
+}
 
-/** Returns a function that validates `form` and calls `save`, once for a double press. */
 export function useFormSubmit<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   onInvalid?: (errors: FieldErrors<Values>) => void,
-): (save: SaveHandler<Output>) => Promise<void> {
-  const runLocked = useSubmitLock();
-  return (save) =>
+): FormSubmission<Output> {
+  const { isDirty } = useFormState({ control: form.control });
+  const { isBusy, runLocked } = useSubmitLock();
+
+  const submitForm: FormSubmission<Output>["submitForm"] = (createAction) =>
     runLocked(async () => {
-      let isClosing = false;
+      let outcome: SubmitOutcome = "staying-open";
       await form.handleSubmit(async (values) => {
-        isClosing = await save(values);
+        outcome = await runClosingAction(createAction(values));
       }, onInvalid)();
-      return isClosing;
+      return outcome;
     });
+  return { isDirty, isBusy, submitForm };
 }

@@ -10,16 +10,27 @@ interface UnsavedChangesGuard {
   leaveScreen: (navigate: () => void) => void;
 }
 
-/** Asks before Cancel, swipe-back or Android back leaves a screen that has unsaved changes. */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): UnsavedChangesGuard {
+/**
+ * Asks before Cancel, swipe-back or Android back leaves a form that has unsaved changes, and
+ * ignores them while the form is saving.
+ */
+export function useUnsavedChangesGuard({
+  isDirty,
+  isBusy,
+}: {
+  isDirty: boolean;
+  isBusy: boolean;
+}): UnsavedChangesGuard {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  const [exit, setExit] = useState<{ navigate: () => void } | null>(null);
+  const [pendingNavigation, setPendingNavigation] = useState<{ navigate: () => void } | null>(null);
 
-  usePreventRemove(hasUnsavedChanges && exit === null, ({ data }) => setBlockedAction(data.action));
-  useEffect(() => exit?.navigate(), [exit]);
+  usePreventRemove((isDirty || isBusy) && pendingNavigation === null, ({ data }) => {
+    if (!isBusy) setBlockedAction(data.action);
+  });
+  useEffect(() => pendingNavigation?.navigate(), [pendingNavigation]);
 
-  const leaveScreen = (navigate: () => void): void => setExit({ navigate });
+  const leaveScreen = (navigate: () => void): void => setPendingNavigation({ navigate });
   const discardDialog = blockedAction && (
     <DiscardDialog
       onClose={() => setBlockedAction(null)}

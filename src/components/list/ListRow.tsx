@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, type PressableProps, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/controls/AppText";
+import { useDoubleTapGuard } from "@/components/controls/DoubleTapGuard";
 import { Icon } from "@/components/controls/Icon";
 import { palette, sizes, spacing } from "@/theme/tokens";
 
@@ -52,13 +53,18 @@ export function ListRow({
   isIndented = false,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const blockSecondTap = useDoubleTapGuard();
+
   return (
     <View style={styles.row}>
       <Pressable
         role={isSelected === undefined ? "button" : "radio"}
         aria-label={label}
         aria-checked={isSelected}
-        onPress={() => onPress()}
+        onPress={(event) => {
+          blockSecondTap(event);
+          onPress();
+        }}
         style={({ pressed }) => [
           styles.content,
           isIndented && styles.indented,

@@ -5,13 +5,12 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/controls/AppText";
-import { Button, ButtonRow, type ButtonVariant } from "@/components/controls/Button";
+import { Button } from "@/components/controls/Button";
 import { useAnnouncement } from "@/components/controls/useAnnouncement";
-import { useSubmitLock } from "@/components/controls/useSubmitLock";
 import { animation, cornerRadius, palette, spacing } from "@/theme/tokens";
 import { DIALOG_HOST_NAME, useOverlay } from "./OverlayProvider";
 
-interface DialogProps {
+export interface DialogProps {
   title: string;
   message: string;
   onClose: () => void;
@@ -55,52 +54,6 @@ export function Dialog({ title, message, onClose, children }: DialogProps): Reac
         </KeyboardAvoidingView>
       </Animated.View>
     </Portal>
-  );
-}
-
-interface DialogButtonsProps {
-  confirmLabel: string;
-  cancelLabel?: string;
-  variant?: ButtonVariant;
-  isConfirmDisabled?: boolean;
-  /** Resolves to true once the action has succeeded. Further presses are ignored from then on. */
-  onConfirm: () => Promise<boolean>;
-  onClose: () => void;
-}
-
-export function DialogButtons({
-  confirmLabel,
-  cancelLabel = "Cancel",
-  variant = "destructive",
-  isConfirmDisabled,
-  onConfirm,
-  onClose,
-}: DialogButtonsProps): ReactElement {
-  const runLocked = useSubmitLock();
-  return (
-    <ButtonRow>
-      <Button variant="secondary" label={cancelLabel} onPress={onClose} />
-      <Button
-        variant={variant}
-        label={confirmLabel}
-        disabled={isConfirmDisabled}
-        onPress={() => runLocked(onConfirm)}
-      />
-    </ButtonRow>
-  );
-}
-
-type ConfirmDialogProps = Omit<DialogProps, "children"> & DialogButtonsProps;
-
-export function ConfirmDialog({
-  title,
-  message,
-  ...buttonProps
-}: ConfirmDialogProps): ReactElement {
-  return (
-    <Dialog title={title} message={message} onClose={buttonProps.onClose}>
-      <DialogButtons {...buttonProps} />
-    </Dialog>
   );
 }
 

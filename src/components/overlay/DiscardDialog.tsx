@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { ConfirmDialog } from "./Dialog";
+import { ConfirmDialog } from "./ConfirmDialog";
 
 interface DiscardDialogProps {
   onDiscard: () => void;
@@ -14,11 +14,7 @@ export function DiscardDialog({ onDiscard, onClose }: DiscardDialogProps): React
       cancelLabel="Keep editing"
       confirmLabel="Discard"
       onClose={onClose}
-      onConfirm={async () => {
-        onClose();
-        onDiscard();
-        return true;
-      }}
+      action={{ perform: () => Promise.resolve(), close: onDiscard }}
     />
   );
 }

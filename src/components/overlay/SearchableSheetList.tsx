@@ -1,13 +1,12 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { Button } from "@/components/controls/Button";
 import { SearchField } from "@/components/form/SearchField";
 import { CardSegment } from "@/components/list/Card";
 import { EmptyView } from "@/components/screen/EmptyView";
+import type { SheetHeaderProps } from "./SheetHeader";
 import { SheetList } from "./SheetList";
 
-interface SearchableSheetListProps<Item> {
-  title: string;
-  action?: ReactNode;
+interface SearchableSheetListProps<Item> extends SheetHeaderProps {
   /** What the list holds, such as "cables". */
   pluralNoun: string;
   query: string;

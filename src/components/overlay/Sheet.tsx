@@ -20,7 +20,7 @@ import { animation, cornerRadius, palette, spacing } from "@/theme/tokens";
 import { DiscardDialog } from "./DiscardDialog";
 import { useOverlay } from "./OverlayProvider";
 import { SheetBody, type SheetBodyHandle } from "./SheetBody";
-import { SheetContext, type SheetControls } from "./sheetContext";
+import { type ClosePolicy, SheetContext, type SheetControls } from "./sheetContext";
 
 const FULL_HEIGHT = ["100%"];
 const ANIMATION_CONFIG = { duration: animation.slideMs };
@@ -50,8 +50,8 @@ export function Sheet({ height, onClose, children }: SheetProps): ReactElement {
   const modalRef = useRef<BottomSheetModal>(null);
   const bodyRef = useRef<SheetBodyHandle>(null);
   const { top } = useSafeAreaInsets();
-  const [hasUnsavedText, setHasUnsavedText] = useState(false);
-  const [pendingDiscard, setPendingDiscard] = useState<{ proceed: () => void } | null>(null);
+  const [closePolicy, setClosePolicy] = useState<ClosePolicy>("allow");
+  const [pendingDiscard, setPendingDiscard] = useState<{ onDiscard: () => void } | null>(null);
 
   // The library keeps the content on screen for its exit animation after this component has
   // unmounted. Callbacks from that period must not close a sheet that has opened since.
@@ -65,10 +65,12 @@ export function Sheet({ height, onClose, children }: SheetProps): ReactElement {
   const closeSheet = useCallback(() => onCloseRef.current?.(), []);
 
   const controls = useMemo((): SheetControls => {
-    const confirmDiscard = (proceed: () => void): void =>
-      hasUnsavedText ? setPendingDiscard({ proceed }) : proceed();
-    return { confirmDiscard, requestClose: () => confirmDiscard(closeSheet), setHasUnsavedText };
-  }, [hasUnsavedText, closeSheet]);
+    function confirmDiscard(onDiscard: () => void): void {
+      if (closePolicy === "allow") onDiscard();
+      if (closePolicy === "confirm") setPendingDiscard({ onDiscard });
+    }
+    return { confirmDiscard, requestClose: () => confirmDiscard(closeSheet), setClosePolicy };
+  }, [closePolicy, closeSheet]);
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
       <BottomSheetBackdrop
@@ -106,7 +108,7 @@ export function Sheet({ height, onClose, children }: SheetProps): ReactElement {
         enableDynamicSizing={height === "content"}
         snapPoints={height === "full" ? FULL_HEIGHT : undefined}
         topInset={top + spacing.xl}
-        enablePanDownToClose={!hasUnsavedText}
+        enablePanDownToClose={closePolicy === "allow"}
         keyboardBlurBehavior="restore"
         animationConfigs={ANIMATION_CONFIG}
         backdropComponent={renderBackdrop}
@@ -121,7 +123,10 @@ export function Sheet({ height, onClose, children }: SheetProps): ReactElement {
         </SheetContext>
       </BottomSheetModal>
       {pendingDiscard && (
-        <DiscardDialog onDiscard={pendingDiscard.proceed} onClose={() => setPendingDiscard(null)} />
+        <DiscardDialog
+          onDiscard={pendingDiscard.onDiscard}
+          onClose={() => setPendingDiscard(null)}
+        />
       )}
     </>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useSheetControls } from "./sheetContext";
 
 export interface SheetBodyHandle {
-  /** For the exit animation, in which a second tap would land on another row. */
+  /** For the exit animation, in which a further tap would reach another row. */
   disableInput: () => void;
 }
 

@@ -1,9 +1,11 @@
 import type { ReactElement } from "react";
 import { Button, ButtonRow } from "@/components/controls/Button";
 import { SheetScrollContent, type SheetScrollContentProps } from "./SheetScrollContent";
-import { useSheetControls } from "./sheetContext";
+import { type SheetContentState, useSheetCloseGuard, useSheetControls } from "./sheetContext";
 
-interface SheetFormProps extends Omit<SheetScrollContentProps, "footer"> {
+interface SheetFormProps
+  extends Omit<SheetScrollContentProps, "footer" | "isBusy">,
+    SheetContentState {
   isSaveDisabled?: boolean;
   onSave: () => void;
   onCancel: () => void;
@@ -11,12 +13,16 @@ interface SheetFormProps extends Omit<SheetScrollContentProps, "footer"> {
 
 /** The content of a sheet that holds a few fields above Cancel and Save. */
 export function SheetForm({
+  isDirty,
+  isBusy,
   isSaveDisabled,
   onSave,
   onCancel,
   ...contentProps
 }: SheetFormProps): ReactElement {
   const controls = useSheetControls();
+  useSheetCloseGuard({ isDirty, isBusy });
+
   const footer = (
     <ButtonRow>
       <Button
@@ -24,7 +30,7 @@ export function SheetForm({
         label="Cancel"
         onPress={() => controls?.confirmDiscard(onCancel)}
       />
-      <Button label="Save" disabled={isSaveDisabled} onPress={onSave} />
+      <Button label="Save" disabled={isSaveDisabled} isBusy={isBusy} onPress={onSave} />
     </ButtonRow>
   );
   return <SheetScrollContent footer={footer} {...contentProps} />;

@@ -1,26 +1,34 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/controls/AppText";
 import { IconButton } from "@/components/controls/IconButton";
 import { useAnnouncement } from "@/components/controls/useAnnouncement";
 import { HeadingLine, type HeadingLineProps } from "@/components/list/HeadingLine";
-import { spacing } from "@/theme/tokens";
+import { palette, spacing } from "@/theme/tokens";
 import { useSheetControls } from "./sheetContext";
 
 export interface SheetHeaderProps extends HeadingLineProps {
   /** A sentence below the title. */
   subtitle?: string;
   action?: ReactNode;
+  /** Shows a spinner in place of `action`. */
+  isBusy?: boolean;
 }
 
-export function SheetHeader({ title, detail, subtitle, action }: SheetHeaderProps): ReactElement {
+export function SheetHeader({
+  title,
+  detail,
+  subtitle,
+  action,
+  isBusy,
+}: SheetHeaderProps): ReactElement {
   const controls = useSheetControls();
   useAnnouncement(title);
   return (
     <View>
       <View style={styles.titleRow}>
         <HeadingLine title={title} detail={detail} />
-        {action}
+        {isBusy ? <ActivityIndicator aria-label="Saving" color={palette.accent} /> : action}
         <IconButton
           variant="plain"
           icon="close"

@@ -5,6 +5,7 @@ import { KeyboardController } from "react-native-keyboard-controller";
 import { useBottomPadding } from "@/components/screen/Screen";
 import { palette, sizes, spacing } from "@/theme/tokens";
 import { SheetHeader, type SheetHeaderProps } from "./SheetHeader";
+import { useToastClearance } from "./ToastProvider";
 
 export interface SheetScrollContentProps extends SheetHeaderProps {
   /** Buttons that stay in view while the content scrolls and while the keyboard is open. */
@@ -24,6 +25,8 @@ export function SheetScrollContent({
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const bottomPadding = useBottomPadding();
   const [footerHeight, setFooterHeight] = useState(spacing.md + sizes.button + bottomPadding);
+
+  useToastClearance(footer ? footerHeight : 0);
 
   function handleLayout(): void {
     if (endsWithInput && KeyboardController.isVisible())

@@ -1,12 +1,20 @@
 import { createContext, useContext, useEffect } from "react";
 import { palette } from "@/theme/tokens";
 
+/** How a sheet answers a request to close: at once, after a confirmation, or not at all. */
+export type ClosePolicy = "allow" | "confirm" | "ignore";
+
 export interface SheetControls {
-  /** Calls `proceed`, after a confirmation if the sheet holds unsaved text. */
-  confirmDiscard: (proceed: () => void) => void;
+  /** Calls `onDiscard` as the close policy allows. */
+  confirmDiscard: (onDiscard: () => void) => void;
   /** Closes the sheet through `confirmDiscard`. */
   requestClose: () => void;
-  setHasUnsavedText: (hasUnsavedText: boolean) => void;
+  setClosePolicy: (policy: ClosePolicy) => void;
+}
+
+export interface SheetContentState {
+  isDirty: boolean;
+  isBusy: boolean;
 }
 
 export const SheetContext = createContext<SheetControls | null>(null);
@@ -16,13 +24,15 @@ export function useSheetControls(): SheetControls | null {
   return useContext(SheetContext);
 }
 
-/** Makes the enclosing sheet ask before it closes while `hasUnsavedText` is true. */
-export function useSheetCloseGuard(hasUnsavedText: boolean): void {
-  const setHasUnsavedText = useSheetControls()?.setHasUnsavedText;
+/** Makes the enclosing sheet ask before it discards changes, and stay open while it saves. */
+export function useSheetCloseGuard({ isDirty, isBusy }: SheetContentState): void {
+  const setClosePolicy = useSheetControls()?.setClosePolicy;
+
   useEffect(() => {
-    setHasUnsavedText?.(hasUnsavedText);
-    return () => setHasUnsavedText?.(false);
-  }, [hasUnsavedText, setHasUnsavedText]);
+    if (!isDirty && !isBusy) return;
+    setClosePolicy?.(isBusy ? "ignore" : "confirm");
+    return () => setClosePolicy?.("allow");
+  }, [isDirty, isBusy, setClosePolicy]);
 }
 
 /** Returns the colours of a control at rest, which is one step lighter than what is behind it. */

@@ -1,13 +1,15 @@
 import type { ReactElement, ReactNode } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/controls/AppText";
 import { IconButton } from "@/components/controls/IconButton";
+import { useToastClearance } from "@/components/overlay/ToastProvider";
 import { palette, sizes, spacing } from "@/theme/tokens";
 import { navigateBack } from "./navigation";
 
 /** The page background, clear of the status bar. */
-export function ScreenFrame({ children }: { children: ReactNode }): ReactElement {
+export function ScreenFrame({ children }: { children?: ReactNode }): ReactElement {
   const { top } = useSafeAreaInsets();
   return <View style={[styles.frame, { paddingTop: top }]}>{children}</View>;
 }
@@ -72,7 +74,22 @@ export function StackScreen({
 /** The bar that holds a screen's main action above the home indicator. */
 export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  return <View style={[styles.footer, { paddingBottom: bottom + spacing.md }]}>{children}</View>;
+  const [height, setHeight] = useState(sizes.button + 2 * spacing.md + 1 + bottom);
+  useToastClearance(height);
+
+  return (
+    <View
+      style={[styles.footer, { paddingBottom: bottom + spacing.md }]}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** Returns the height of the tab bar, whose labels reach a little into the bottom inset. */
+export function useTabBarHeight(): number {
+  return sizes.tabBar + Math.max(useSafeAreaInsets().bottom - spacing.sm, 0);
 }
 
 /** Returns the padding that keeps the end of scrolling content above the home indicator. */

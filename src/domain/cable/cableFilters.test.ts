@@ -9,15 +9,15 @@ import { filterCables, normalizeFilters, pruneFilters } from "./cableFilters";
 
 const { room, drawer, locations } = buildRoomWithDrawer();
 
-function filterActiveCables(cables, filters, unit = "metric") {
-  return filterCables(cables, "active", filters, { locations, unit });
+function filterActiveCables(cables, filters, unitSystem = "metric") {
+  return filterCables(cables, "active", filters, { locations, unitSystem });
 }
 
 it("returns only the cables of the requested status", () => {
   const retiredCable = buildRetiredCable();
 
   expect(
-    filterCables([buildCable(), retiredCable], "retired", {}, { locations, unit: "metric" }),
+    filterCables([buildCable(), retiredCable], "retired", {}, { locations, unitSystem: "metric" }),
   ).toEqual([retiredCable]);
 });
 

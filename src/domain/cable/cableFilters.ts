@@ -21,7 +21,7 @@ export type CableFilters = z.infer<typeof cableFiltersSchema>;
 
 export interface FilterContext {
   locations: readonly Location[];
-  unit: UnitSystem;
+  unitSystem: UnitSystem;
 }
 
 type CablePredicate = (cable: Cable) => boolean;
@@ -51,7 +51,7 @@ export function pruneFilters(
 
 function createPredicates(filters: CableFilters, context: FilterContext): CablePredicate[] {
   const { categories, connectors, conditions, locationIds, minLengthCm, maxLengthCm } = filters;
-  const roundLength = (lengthCm: number): number => roundForDisplay(lengthCm, context.unit);
+  const roundLength = (lengthCm: number): number => roundForDisplay(lengthCm, context.unitSystem);
   const predicates: CablePredicate[] = [];
 
   if (filters.favouritesOnly) predicates.push((cable) => cable.favourite);

@@ -1,70 +1,55 @@
-import { type Comparator, insertSorted } from "@/domain/collections";
-import { compareRecordsByName } from "@/domain/record";
-import { compareCodeUnits } from "@/domain/text";
+import { uniq } from "es-toolkit";
+import { groupItems } from "@/domain/collections";
+import { compareCodeUnits, compareNames } from "@/domain/text";
 import { type Cable, CONDITIONS } from "./cable";
 
 export const CABLE_SORTS = ["name", "length", "condition", "newest", "recently-used"] as const;
 export type CableSort = (typeof CABLE_SORTS)[number];
 
-/** Each comparator leaves its ties to the name order of the input. */
-export const CABLE_COMPARATORS: Record<CableSort, Comparator<Cable>> = {
-  name: () => 0,
-  length: (first, second) => first.lengthCm - second.lengthCm,
-  condition: (first, second) =>
-    CONDITIONS.indexOf(first.condition) - CONDITIONS.indexOf(second.condition),
-  newest: (first, second) => compareCodeUnits(second.createdAt, first.createdAt),
-  "recently-used": (first, second) => compareCodeUnits(second.lastViewedAt, first.lastViewedAt),
-};
-
-const MAX_INCREMENTAL_CHANGE_COUNT = 8;
-
-/** `cables` must be in name order, which the stable sort preserves for ties. */
-export function sortCables(cables: readonly Cable[], sort: CableSort): Cable[] {
-  return cables.slice().sort(CABLE_COMPARATORS[sort]);
+/** The total order of the catalogue's cables. It needs no collation, which keeps launch fast. */
+export function compareCablesByNewest(first: Cable, second: Cable): number {
+  return (
+    compareCodeUnits(second.createdAt, first.createdAt) ||
+    compareCodeUnits(first.name, second.name) ||
+    compareCodeUnits(first.id, second.id)
+  );
 }
 
-/** Returns what is left of both arrays without their common prefix and suffix. */
-function diffCables(
-  previous: readonly Cable[],
-  next: readonly Cable[],
-): { removed: Cable[]; added: Cable[] } {
-  let startIndex = 0;
-  while (startIndex < previous.length && previous[startIndex] === next[startIndex]) startIndex++;
+// On Android every collation is a JNI call, and 10,000 names take about 129,000 of them. Their
+// ranks are therefore reused until an unranked name occurs.
+let ranksByName = new Map<string, number>();
 
-  let previousEnd = previous.length;
-  let nextEnd = next.length;
-  while (
-    Math.min(previousEnd, nextEnd) > startIndex &&
-    previous[previousEnd - 1] === next[nextEnd - 1]
-  ) {
-    previousEnd--;
-    nextEnd--;
+function sortByName(cables: readonly Cable[]): Cable[] {
+  if (!cables.every((cable) => ranksByName.has(cable.name))) {
+    const names = uniq(cables.map((cable) => cable.name)).sort(
+      (first, second) => compareNames(first, second) || compareCodeUnits(first, second),
+    );
+    ranksByName = new Map(names.map((name, rank) => [name, rank]));
   }
-  return {
-    removed: previous.slice(startIndex, previousEnd),
-    added: next.slice(startIndex, nextEnd),
-  };
+  return sortByNumber(cables, (cable) => ranksByName.get(cable.name) ?? 0);
 }
 
-/**
- * Returns an equivalent of `sortCables` that updates its previous result when few cables differ
- * from the previous call, so that a write to one cable does not sort the whole catalogue.
- */
-export function createCableSorter(sort: CableSort): (cables: readonly Cable[]) => Cable[] {
-  const compare: Comparator<Cable> = (first, second) =>
-    CABLE_COMPARATORS[sort](first, second) || compareRecordsByName(first, second);
-  let previousCables: readonly Cable[] = [];
-  let sortedCables: Cable[] = [];
+/** A stable sort by grouping, which compares each distinct number instead of each cable. */
+function sortByNumber(cables: readonly Cable[], getNumber: (cable: Cable) => number): Cable[] {
+  return [...groupItems(cables, getNumber)]
+    .sort(([first], [second]) => first - second)
+    .flatMap(([, group]) => group);
+}
 
-  return (cables) => {
-    const { removed, added } = diffCables(previousCables, cables);
-    previousCables = cables;
-    if (removed.length + added.length > MAX_INCREMENTAL_CHANGE_COUNT) {
-      sortedCables = sortCables(cables, sort);
-      return sortedCables;
-    }
-    for (const cable of removed) sortedCables = sortedCables.filter((other) => other !== cable);
-    for (const cable of added) sortedCables = insertSorted(sortedCables, cable, compare);
-    return sortedCables;
-  };
+/** `cables` must be in catalogue order. Equal lengths and conditions are ordered by name. */
+export function sortCables(cables: readonly Cable[], sort: CableSort): readonly Cable[] {
+  switch (sort) {
+    case "newest":
+      return cables;
+    case "recently-used":
+      return cables
+        .slice()
+        .sort((first, second) => compareCodeUnits(second.lastViewedAt, first.lastViewedAt));
+    case "name":
+      return sortByName(cables);
+    case "length":
+      return sortByNumber(sortByName(cables), (cable) => cable.lengthCm ?? Number.MAX_VALUE);
+    case "condition":
+      return sortByNumber(sortByName(cables), (cable) => CONDITIONS.indexOf(cable.condition));
+  }
 }

@@ -1,5 +1,6 @@
 import {
   buildCable,
+  buildCatalogue,
   buildHdmiCable,
   buildRetiredCable,
   getNames,
@@ -35,9 +36,7 @@ it("summarizes a category with its newest cables", () => {
     buildCable({ name: `Day ${day}`, createdAt: getTimestamp(day) }),
   );
 
-  expect(getNames(summarizeCategories(cables, 3)[0].newestCables)).toEqual([
-    "Day 5",
-    "Day 4",
-    "Day 3",
-  ]);
+  expect(
+    getNames(summarizeCategories(buildCatalogue({ cables }).cables, 3)[0].newestCables),
+  ).toEqual(["Day 5", "Day 4", "Day 3"]);
 });

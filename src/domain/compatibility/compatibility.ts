@@ -1,5 +1,5 @@
+import { sumBy } from "es-toolkit";
 import { type Cable, hasConnector, isActiveCable } from "@/domain/cable/cable";
-import { sumValues } from "@/domain/collections";
 import type { ConnectorKey } from "@/domain/connector/connector";
 import type { ConnectorRegistry } from "@/domain/connector/connectorRegistry";
 import { countPorts, type Device, type Port } from "@/domain/device/device";
@@ -31,7 +31,7 @@ export function findCompatibleCables(
       otherEnd,
       cables: groupCables,
     })).sort((first, second) => registry.compareKeys(first.otherEnd, second.otherEnd));
-    const cableCount = sumValues(groups, (group) => group.cables.length);
+    const cableCount = sumBy(groups, (group) => group.cables.length);
     const hasOnlyFaultyCables =
       cableCount > 0 &&
       groups.every((group) => group.cables.every((cable) => cable.condition === "faulty"));

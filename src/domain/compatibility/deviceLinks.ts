@@ -1,5 +1,5 @@
+import { sumBy } from "es-toolkit";
 import type { Cable } from "@/domain/cable/cable";
-import { sumValues } from "@/domain/collections";
 import type { ConnectorFamily, ConnectorPair } from "@/domain/connector/connector";
 import type { ConnectorRegistry } from "@/domain/connector/connectorRegistry";
 import { type Device, hasPort } from "@/domain/device/device";
@@ -52,11 +52,11 @@ function listPortPairs(
 
 /** Orders by family, with a pair of equal ends ahead of the adapter cables of that family. */
 function sortLinks<Link extends DeviceLink>(links: Link[], registry: ConnectorRegistry): Link[] {
-  const isAdapter = ({ pair }: Link): boolean => pair[0] !== pair[1];
+  const hasUnequalEnds = ({ pair }: Link): boolean => pair[0] !== pair[1];
   return links.sort(
     (first, second) =>
       FAMILY_ORDER.indexOf(first.family) - FAMILY_ORDER.indexOf(second.family) ||
-      Number(isAdapter(first)) - Number(isAdapter(second)) ||
+      Number(hasUnequalEnds(first)) - Number(hasUnequalEnds(second)) ||
       registry.compareKeys(first.pair[0], second.pair[0]) ||
       registry.compareKeys(first.pair[1], second.pair[1]),
   );
@@ -78,7 +78,7 @@ export function findLinkingCables(
 }
 
 export function countLinkingCables(links: readonly CableLink[]): number {
-  return sumValues(links, (link) => link.cables.length);
+  return sumBy(links, (link) => link.cables.length);
 }
 
 function isSafeToSuggest(

@@ -1,3 +1,4 @@
+import { applyCatalogueChanges } from "@/domain/catalogueChanges";
 import {
   buildCable,
   buildCatalogue,
@@ -7,11 +8,16 @@ import {
   getNames,
   getTimestamp,
 } from "../../../test/support/builders";
+import { createConnectorChanges } from "./connectorChanges";
 import { createConnectorFormSchema } from "./connectorForm";
 import { getConnectorRegistry } from "./connectorRegistry";
-import { countConnectorUsage, findRecentConnectors, upsertConnector } from "./connectorUsage";
+import { countConnectorUsage, findRecentConnectors } from "./connectorUsage";
 
 const connector = buildConnector();
+
+function saveConnector(catalogue, editedConnector) {
+  return applyCatalogueChanges(catalogue, createConnectorChanges(catalogue, editedConnector));
+}
 
 it.each([
   ["power", "power"],
@@ -51,7 +57,7 @@ it("lists the connectors of the newest cable first", () => {
     buildCable({ endA: "hdmi", endB: "dvi", createdAt: getTimestamp(2) }),
   ];
 
-  expect(findRecentConnectors(cables)).toEqual(["hdmi", "dvi", "usb-c"]);
+  expect(findRecentConnectors(buildCatalogue({ cables }).cables)).toEqual(["hdmi", "dvi", "usb-c"]);
 });
 
 it("carries a new label into generated cable names only", () => {
@@ -59,7 +65,7 @@ it("carries a new label into generated cable names only", () => {
     buildCable({ name, endA: connector.key }),
   );
 
-  const { catalogue } = upsertConnector(buildCatalogue({ cables, connectors: [connector] }), {
+  const catalogue = saveConnector(buildCatalogue({ cables, connectors: [connector] }), {
     ...connector,
     label: "Band clip",
   });
@@ -72,7 +78,7 @@ it("carries a new family into default categories only", () => {
     buildCable({ category, endA: connector.key }),
   );
 
-  const { catalogue } = upsertConnector(buildCatalogue({ cables, connectors: [connector] }), {
+  const catalogue = saveConnector(buildCatalogue({ cables, connectors: [connector] }), {
     ...connector,
     family: "power",
   });

@@ -1,5 +1,6 @@
+import { sumBy } from "es-toolkit";
 import { z } from "zod";
-import { groupItems, sumValues } from "@/domain/collections";
+import { groupItems } from "@/domain/collections";
 import type { ConnectorKey } from "@/domain/connector/connector";
 import { idSchema, MAX_NOTES_LENGTH, type RecordStamp, timestampSchema } from "@/domain/record";
 import { createNameSchema, createTextSchema, normalizeName } from "@/domain/text";
@@ -73,7 +74,7 @@ export function createDeviceFormSchema(
 }
 
 export function countPorts(ports: readonly PortFields[]): number {
-  return sumValues(ports, (port) => port.count);
+  return sumBy(ports, (port) => port.count);
 }
 
 export function hasPort(ports: readonly PortFields[], connector: ConnectorKey): boolean {

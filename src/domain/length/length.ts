@@ -1,3 +1,4 @@
+import { round } from "es-toolkit";
 import { z } from "zod";
 
 export const UNIT_SYSTEMS = ["metric", "imperial"] as const;
@@ -18,14 +19,13 @@ const oneDecimalFormat = new Intl.NumberFormat(undefined, {
   maximumFractionDigits: 1,
 });
 
-export function roundToDecimals(value: number, decimalCount: number): number {
-  const factor = 10 ** decimalCount;
-  return Math.round(value * factor) / factor;
+/** Rounds to the stored precision. Three decimals keep every one-decimal inch value exact. */
+export function roundLengthCm(lengthCm: number): number {
+  return round(lengthCm, 3);
 }
 
-/** Three decimals keep every one-decimal inch value exact. */
 export function convertToCm(value: number, unit: LengthUnit): number {
-  return roundToDecimals(value * CM_PER_UNIT[unit], 3);
+  return roundLengthCm(value * CM_PER_UNIT[unit]);
 }
 
 export function convertFromCm(lengthCm: number, unit: LengthUnit): number {
@@ -36,12 +36,12 @@ export const lengthCmSchema = z
   .number()
   .min(MIN_LENGTH_CM, "Use a length between 1 cm and 100 m")
   .max(MAX_LENGTH_CM, "Use a length between 1 cm and 100 m")
-  .overwrite((lengthCm) => convertToCm(lengthCm, "cm"));
+  .overwrite(roundLengthCm);
 
 /** Returns the length at display precision, in centimetres (metric) or inches (imperial). */
 export function roundForDisplay(lengthCm: number, system: UnitSystem): number {
-  if (system === "imperial") return roundToDecimals(convertFromCm(lengthCm, "in"), 1);
-  return roundToDecimals(lengthCm, lengthCm < CM_PER_UNIT.m ? 1 : 0);
+  if (system === "imperial") return round(convertFromCm(lengthCm, "in"), 1);
+  return round(lengthCm, lengthCm < CM_PER_UNIT.m ? 1 : 0);
 }
 
 export function formatQuantity(value: number, unit: LengthUnit): string {
@@ -60,7 +60,7 @@ export function formatLength(lengthCm: number, system: UnitSystem): string {
 export function formatDetailedLength(lengthCm: number, system: UnitSystem): string {
   const text = formatLength(lengthCm, system);
   if (system === "metric" || roundForDisplay(lengthCm, system) < MIN_INCHES_WITH_FEET) return text;
-  return `${text} (${formatQuantity(roundToDecimals(convertFromCm(lengthCm, "ft"), 1), "ft")})`;
+  return `${text} (${formatQuantity(round(convertFromCm(lengthCm, "ft"), 1), "ft")})`;
 }
 
 export function formatTotalLength(
@@ -70,6 +70,6 @@ export function formatTotalLength(
   if (system === "metric") {
     return { amount: compactFormat.format(convertFromCm(lengthCm, "m")), unit: "m" };
   }
-  const feet = roundToDecimals(convertFromCm(lengthCm, "ft"), 1);
+  const feet = round(convertFromCm(lengthCm, "ft"), 1);
   return { amount: compactFormat.format(feet), unit: "ft" };
 }

@@ -1,3 +1,4 @@
+import { round } from "es-toolkit";
 import {
   convertFromCm,
   convertToCm,
@@ -6,7 +7,6 @@ import {
   MAX_LENGTH_CM,
   MIN_LENGTH_CM,
   roundForDisplay,
-  roundToDecimals,
   type UnitSystem,
 } from "./length";
 
@@ -79,7 +79,7 @@ function getInputQuantity(lengthCm: number, system: UnitSystem): [number, Length
     const isWholeCm = Number.isInteger(lengthCm);
     return isWholeCm && lengthCm >= 100
       ? [convertFromCm(lengthCm, "m"), "m"]
-      : [roundToDecimals(lengthCm, 2), "cm"];
+      : [round(lengthCm, 2), "cm"];
   }
   const wholeFeet = Math.round(convertFromCm(lengthCm, "ft"));
   return convertToCm(wholeFeet, "ft") === lengthCm

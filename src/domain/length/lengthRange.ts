@@ -19,13 +19,19 @@ export function createLengthRangeInput(range: LengthRange, system: UnitSystem): 
   };
 }
 
-export function parseLengthRange(input: LengthRangeInput, system: UnitSystem): LengthRangeResult {
+/** A text that still displays its bound of `previousRange` keeps that bound, without rounding. */
+export function parseLengthRange(
+  input: LengthRangeInput,
+  system: UnitSystem,
+  previousRange: LengthRange = {},
+): LengthRangeResult {
+  const previousInput = createLengthRangeInput(previousRange, system);
   const range: LengthRange = { minLengthCm: undefined, maxLengthCm: undefined };
   for (const bound of ["minLengthCm", "maxLengthCm"] as const) {
     if (input[bound].trim() === "") continue;
     const result = parseUnboundedLength({ text: input[bound], unit: INPUT_UNITS[system][0] });
     if (!result.isValid) return result;
-    range[bound] = result.lengthCm;
+    range[bound] = input[bound] === previousInput[bound] ? previousRange[bound] : result.lengthCm;
   }
   if ((range.minLengthCm ?? 0) > (range.maxLengthCm ?? Number.POSITIVE_INFINITY)) {
     return { isValid: false, message: "Put the shorter length first" };

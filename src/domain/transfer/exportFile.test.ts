@@ -11,7 +11,7 @@ it("names the file after the local date", () => {
 it("writes the documented envelope for an empty catalogue", () => {
   expect(buildExportDocument()).toEqual({
     format: "coilbox-catalogue",
-    formatVersion: 1,
+    formatVersion: 2,
     exportedAt: "2027-01-03T18:20:00.000Z",
     cables: [],
     connectors: [],

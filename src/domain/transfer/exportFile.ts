@@ -1,12 +1,12 @@
 import type { Cable } from "@/domain/cable/cable";
+import { sortCables } from "@/domain/cable/cableSort";
 import type { Catalogue, CatalogueRecords } from "@/domain/catalogue";
 import type { CustomConnector } from "@/domain/connector/connector";
 import type { DeviceRecord, Port } from "@/domain/device/device";
 import type { Location } from "@/domain/location/location";
+import { EXPORT_FORMAT_VERSION } from "./exportUpgrades";
 
 export const EXPORT_FORMAT = "coilbox-catalogue";
-export const EXPORT_FORMAT_VERSION = 1;
-
 export interface ExportRecords {
   cables: readonly Cable[];
   connectors: readonly CustomConnector[];
@@ -23,7 +23,7 @@ export interface ExportFile {
 
 function getExportRecords(catalogue: CatalogueRecords): ExportRecords {
   return {
-    cables: catalogue.cables,
+    cables: sortCables(catalogue.cables, "name"),
     connectors: catalogue.connectors,
     devices: catalogue.devices.map(({ ports: _ports, ...record }) => record),
     ports: catalogue.devices.flatMap((device) => device.ports),

@@ -1,19 +1,21 @@
-import { buildLinkedSnapshot } from "../../../test/support/builders";
+import { range } from "es-toolkit";
+import { buildCable, buildCatalogue, buildLinkedSnapshot } from "../../../test/support/builders";
 import { buildExportDocument, encodeJson, encodeText } from "../../../test/support/files";
-import { MAX_IMPORT_BYTES, parseImportFile } from "./importFile";
+import { createExportFile } from "./exportFile";
+import { parseImportFile } from "./importFile";
 
 const { snapshot, room, drawer } = buildLinkedSnapshot();
-const cleanDocument = buildExportDocument(snapshot);
-const cleanText = JSON.stringify(cleanDocument, null, 2);
+const validDocument = buildExportDocument(snapshot);
+const validText = JSON.stringify(validDocument, null, 2);
 
 function parseWithChange(table, index, changes) {
-  const records = cleanDocument[table].slice();
+  const records = validDocument[table].slice();
   records[index] = { ...(records[index] ?? records[0]), ...changes };
-  return parseImportFile(encodeJson({ ...cleanDocument, [table]: records }));
+  return parseImportFile(encodeJson({ ...validDocument, [table]: records }));
 }
 
 function mapObjects(transformEntries) {
-  return JSON.stringify(cleanDocument, (_key, value) =>
+  return JSON.stringify(validDocument, (_key, value) =>
     value?.constructor.name === "Object"
       ? Object.fromEntries(transformEntries(Object.entries(value)))
       : value,
@@ -21,16 +23,16 @@ function mapObjects(transformEntries) {
 }
 
 it.each([
-  ["a byte order mark", `\ufeff${cleanText}`],
-  ["CRLF line ends", cleanText.replaceAll("\n", "\r\n")],
-  ["tab indentation", JSON.stringify(cleanDocument, null, "\t")],
-  ["no indentation", JSON.stringify(cleanDocument)],
+  ["a byte order mark", `\ufeff${validText}`],
+  ["CRLF line ends", validText.replaceAll("\n", "\r\n")],
+  ["tab indentation", JSON.stringify(validDocument, null, "\t")],
+  ["no indentation", JSON.stringify(validDocument)],
   ["reversed key order", mapObjects((entries) => entries.reverse())],
   ["unknown extra fields", mapObjects((entries) => [...entries, ["extra", 1]])],
-  ["times without milliseconds", cleanText.replaceAll(".000Z", "Z")],
-  ["times with an offset", cleanText.replaceAll("18:20:00.000Z", "19:20:00+01:00")],
-])("reads a file with %s like the clean file", (_variant, text) => {
-  expect(parseImportFile(encodeText(text))).toEqual(parseImportFile(encodeText(cleanText)));
+  ["times without milliseconds", validText.replaceAll(".000Z", "Z")],
+  ["times with an offset", validText.replaceAll("18:20:00.000Z", "19:20:00+01:00")],
+])("reads a file with %s like the exported file", (_variant, text) => {
+  expect(parseImportFile(encodeText(text))).toEqual(parseImportFile(encodeText(validText)));
 });
 
 it.each([
@@ -68,18 +70,15 @@ it.each([
   ["cables", 0, { status: "retired" }, "“retiredReason”. A retired cable needs this."],
   ["cables", 0, { retiredNote: "Lost" }, "“retiredNote”. An active cable can’t have this."],
   [
-    "connectors",
+    "cables",
     0,
-    { label: "hdmi" },
-    "Connector 1 (“hdmi”) has a problem in “label”. There is already a connector with this name.",
+    { endA: "custom-missing" },
+    "“endA”. This connector is neither built in nor in the file.",
   ],
+  ["ports", 0, { connector: "custom-missing" }, "“connector”. This connector is neither built in"],
+  ["cables", 0, { createdAt: undefined }, "“createdAt”. It is missing."],
   ["connectors", 0, { key: "hdmi" }, "“key”. Use "],
-  [
-    "devices",
-    1,
-    { id: "second", name: "WORK LAPTOP" },
-    "Device 2 (“WORK LAPTOP”) has a problem in “name”.",
-  ],
+
   ["ports", 0, { count: 17 }, "Port 1 has a problem in “count”. Use a whole number from 1 to 16."],
   ["ports", 0, { deviceId: "missing" }, "“deviceId”. This device isn’t in the file."],
   [
@@ -105,21 +104,47 @@ it.each([
   [{ ports: undefined }, "This file has a problem in “ports”."],
   [{ formatVersion: "1" }, "This file has a problem in “formatVersion”. It should be a number."],
   [
-    { settings: { ...cleanDocument.settings, unit: "cubits" } },
+    { settings: { ...validDocument.settings, unit: "cubits" } },
     "“settings.unit”. It should be one of: metric, imperial.",
   ],
 ])("refuses a document with %j", (changes, expectedMessage) => {
-  expect(() => parseImportFile(encodeJson({ ...cleanDocument, ...changes }))).toThrow(
+  expect(() => parseImportFile(encodeJson({ ...validDocument, ...changes }))).toThrow(
     expectedMessage,
   );
 });
 
-it("refuses text that is not UTF-8 instead of garbling it", () => {
-  const latin1Bytes = Uint8Array.from(Buffer.from(cleanText.replace("Desk", "Télé"), "latin1"));
+it("refuses text that is not UTF-8 instead of misreading it", () => {
+  const latin1Bytes = Uint8Array.from(Buffer.from(validText.replace("Desk", "Télé"), "latin1"));
 
   expect(() => parseImportFile(latin1Bytes)).toThrow("UTF-8");
 });
 
 it("refuses an oversized file for its size, before parsing it", () => {
-  expect(() => parseImportFile(new Uint8Array(MAX_IMPORT_BYTES + 1))).toThrow("over 32 MB");
+  expect(() => parseImportFile(new Uint8Array(256 * 2 ** 20 + 1))).toThrow("over 256 MB");
+});
+
+it.each([
+  ["a custom connector with a built-in label", "connectors", 0, { label: "Surface Connect" }],
+  ["two connectors with one label", "connectors", 1, { key: "custom-second" }],
+  ["two devices with one name", "devices", 1, { id: "second" }],
+])("accepts %s, which a stored catalogue can hold", (_subject, table, index, changes) => {
+  expect(parseWithChange(table, index, changes).snapshot[table][index]).toMatchObject(changes);
+});
+
+it.each([
+  ["9999-12-31T23:59:59-01:00", "9999-12-31T23:59:59.999Z"],
+  ["+010000-01-01T00:59:59.000Z", "9999-12-31T23:59:59.999Z"],
+  ["0000-01-01T00:00:00+01:00", "0000-01-01T00:00:00.000Z"],
+  ["-000001-12-31T23:00:00.000Z", "0000-01-01T00:00:00.000Z"],
+])("reads the time %s as %s, which has a four-digit year", (createdAt, expectedTime) => {
+  expect(parseWithChange("cables", 0, { createdAt }).snapshot.cables[0].createdAt).toBe(
+    expectedTime,
+  );
+});
+
+it("imports the export of 5,150 cables with full CJK notes", () => {
+  const cables = range(5150).map(() => buildCable({ notes: "线".repeat(2000) }));
+  const { content } = createExportFile(buildCatalogue({ cables }), new Date());
+
+  expect(parseImportFile(encodeText(content)).snapshot.cables).toHaveLength(5150);
 });

@@ -5,15 +5,18 @@ import { customConnectorSchema } from "@/domain/connector/connector";
 import { deviceRecordSchema, joinDevicePorts, portSchema } from "@/domain/device/device";
 import { formatInteger } from "@/domain/format";
 import { locationSchema } from "@/domain/location/location";
-import { MAX_RECORD_COUNT } from "@/domain/record";
+import { timestampSchema } from "@/domain/record";
 import { settingsSchema } from "@/domain/settings";
 import { UserError } from "@/domain/userError";
-import { EXPORT_FORMAT, EXPORT_FORMAT_VERSION, type ExportTable } from "./exportFile";
+import { EXPORT_FORMAT, type ExportTable } from "./exportFile";
+import {
+  EXPORT_FORMAT_VERSION,
+  type ExportDocument,
+  upgradeExportDocument,
+} from "./exportUpgrades";
 import { createFieldError, createRecordError } from "./importErrors";
 import { assertIntegrity } from "./importIntegrity";
-
-const MAX_IMPORT_MEGABYTES = 32;
-export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1024 * 1024;
+import { assertImportSize, MAX_RECORD_COUNT } from "./limits";
 
 const TYPE_DESCRIPTIONS: Record<string, string> = {
   string: "text",
@@ -37,7 +40,7 @@ const documentSchema = z.object({
   settings: settingsSchema,
 });
 
-/** Words the issues for which the schemas have no message of their own. */
+/** Supplies the message of an issue whose schema defines none. */
 const describeIssue: z.core.$ZodErrorMap = (issue) => {
   if (issue.input === undefined) return "It is missing";
   if (issue.code === "invalid_type") {
@@ -85,34 +88,33 @@ function parseJson(bytes: Uint8Array): unknown {
   }
 }
 
-function assertSupportedFormat(json: unknown): void {
-  if (!formatSchema.safeParse(json).success) {
+/** Returns `json` as a document of the current format. */
+function upgradeDocument(json: unknown): ExportDocument {
+  const { data: document } = formatSchema.safeParse(json);
+  if (!document) {
     throw new UserError(
       "This file isn’t a Coilbox catalogue. Choose a file that Coilbox exported.",
     );
   }
-  if (parseValue(versionSchema, json, createDocumentError).formatVersion > EXPORT_FORMAT_VERSION) {
+  const { formatVersion } = parseValue(versionSchema, document, createDocumentError);
+  if (formatVersion > EXPORT_FORMAT_VERSION) {
     throw new UserError(
       "This file is from a newer version of Coilbox. Update the app to import it.",
     );
   }
+  return upgradeExportDocument(document, formatVersion);
 }
 
-export function assertImportSize(byteCount: number): void {
-  if (byteCount > MAX_IMPORT_BYTES) {
-    throw new UserError(
-      `This file is over ${MAX_IMPORT_MEGABYTES} MB, the most Coilbox can import.`,
-    );
-  }
+export interface ImportedCatalogue {
+  snapshot: CatalogueSnapshot;
+  /** Undefined when the file has no valid time, which is no reason to refuse its records. */
+  exportedAt: string | undefined;
 }
 
-/** Validates a whole export file. Throws a `UserError` that names the first fault. */
-export function parseImportFile(bytes: Uint8Array): CatalogueSnapshot {
-  assertImportSize(bytes.byteLength);
-  const json = parseJson(bytes);
-  assertSupportedFormat(json);
-
-  const { settings, ...tables } = parseValue(documentSchema, json, createDocumentError);
+/** Validates a whole export document. Throws a `UserError` that names the first fault. */
+export function parseExportDocument(json: unknown): ImportedCatalogue {
+  const document = upgradeDocument(json);
+  const { settings, ...tables } = parseValue(documentSchema, document, createDocumentError);
   for (const [table, records] of Object.entries(tables)) {
     if (records.length > MAX_RECORD_COUNT) {
       throw new UserError(
@@ -127,5 +129,13 @@ export function parseImportFile(bytes: Uint8Array): CatalogueSnapshot {
   const ports = parseTable("ports", tables.ports, portSchema);
   const locations = parseTable("locations", tables.locations, locationSchema);
   assertIntegrity({ cables, connectors, devices, ports, locations });
-  return { cables, connectors, devices: joinDevicePorts(devices, ports), locations, settings };
+  return {
+    snapshot: { cables, connectors, devices: joinDevicePorts(devices, ports), locations, settings },
+    exportedAt: timestampSchema.safeParse(document.exportedAt).data,
+  };
+}
+
+export function parseImportFile(bytes: Uint8Array): ImportedCatalogue {
+  assertImportSize(bytes.byteLength);
+  return parseExportDocument(parseJson(bytes));
 }

@@ -1,10 +1,7 @@
 import { type Cable, isActiveCable } from "@/domain/cable/cable";
-import { BUILT_IN_CONNECTORS } from "@/domain/connector/builtInConnectors";
-import { DUPLICATE_LABEL_MESSAGE } from "@/domain/connector/connectorForm";
 import { getConnectorRegistry } from "@/domain/connector/connectorRegistry";
 import type { Port } from "@/domain/device/device";
 import { getLocation, getParentError } from "@/domain/location/location";
-import { normalizeName } from "@/domain/text";
 import type { ExportRecords, ExportTable } from "./exportFile";
 import { createRecordError } from "./importErrors";
 
@@ -17,9 +14,8 @@ const UNKNOWN_CONNECTOR_MESSAGE = "This connector is neither built in nor in the
 function createUniqueRule<Item>(
   getKey: (record: Item) => string,
   message: string,
-  reservedKeys: readonly string[] = [],
 ): FieldRule<Item> {
-  const usedKeys = new Set(reservedKeys);
+  const usedKeys = new Set<string>();
   return (record) => {
     const key = getKey(record);
     if (usedKeys.has(key)) return message;
@@ -54,7 +50,10 @@ function assertRules<Item>(
   }
 }
 
-/** Throws a `UserError` for the first duplicate, dangling reference or inconsistent record. */
+/**
+ * Throws a `UserError` for the first repeated key, dangling reference or inconsistent record.
+ * Unique names are a rule of the forms only, because stored catalogues can repeat a name.
+ */
 export function assertIntegrity({
   cables,
   connectors,
@@ -64,24 +63,15 @@ export function assertIntegrity({
 }: ExportRecords): void {
   const registry = getConnectorRegistry(connectors);
   const deviceIds = new Set(devices.map((device) => device.id));
-  const builtInLabels = BUILT_IN_CONNECTORS.map(({ label }) => normalizeName(label));
 
   assertRules("connectors", connectors, {
     key: createUniqueRule(({ key }) => key, DUPLICATE_ID_MESSAGE),
-    label: createUniqueRule(
-      ({ label }) => normalizeName(label),
-      DUPLICATE_LABEL_MESSAGE,
-      builtInLabels,
-    ),
   });
   assertRules("locations", locations, {
     id: createUniqueIdRule(),
     parentId: (location) => getParentError(location, getLocation(locations, location.parentId)),
   });
-  assertRules("devices", devices, {
-    id: createUniqueIdRule(),
-    name: createUniqueRule(({ name }) => normalizeName(name), "An earlier device has this name"),
-  });
+  assertRules("devices", devices, { id: createUniqueIdRule() });
 
   const checkUniquePort = createUniqueRule<Port>(
     ({ deviceId, connector }) => `${deviceId} ${connector}`,

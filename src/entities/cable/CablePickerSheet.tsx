@@ -1,8 +1,10 @@
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
+import { useState } from "react";
 import { SearchableSheetList } from "@/components/overlay/SearchableSheetList";
 import { Sheet } from "@/components/overlay/Sheet";
 import { useCatalogue } from "@/data/catalogueQuery";
 import { type Cable, isActiveCable } from "@/domain/cable/cable";
+import { sortCables } from "@/domain/cable/cableSort";
 import { CableRow } from "./CableRow";
 import { useCableSearch } from "./useCableSearch";
 
@@ -13,15 +15,15 @@ interface CablePickerProps {
 
 function CablePicker({ selectedId, onSelect }: CablePickerProps): ReactElement {
   const { cables } = useCatalogue();
-  const activeCables = useMemo(() => cables.filter(isActiveCable), [cables]);
-  const { query, setQuery, results } = useCableSearch(activeCables);
+  const [query, setQuery] = useState("");
+  const { matches } = useCableSearch(sortCables(cables, "name").filter(isActiveCable), query);
   return (
     <SearchableSheetList
       title="Choose a cable"
       pluralNoun="cables"
       query={query}
       onQueryChange={setQuery}
-      items={results}
+      items={matches}
       getKey={(cable) => cable.id}
       renderRow={(cable) => (
         <CableRow

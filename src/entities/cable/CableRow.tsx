@@ -1,10 +1,10 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { Badge } from "@/components/controls/Badge";
 import { ListRow, type ListRowProps } from "@/components/list/ListRow";
 import { useLookups } from "@/data/lookups";
 import type { Cable } from "@/domain/cable/cable";
 import { CableThumbnail } from "./CableThumbnail";
+import { useOpenCableCard } from "./cableNavigation";
 import { describeCable } from "./describeCable";
 
 type InheritedProps =
@@ -19,16 +19,9 @@ interface CableRowProps extends Partial<Pick<ListRowProps, InheritedProps>> {
   cable: Cable;
 }
 
-export function openCableCard(cable: Cable): void {
-  router.navigate(`/cables/${cable.id}`);
-}
-
 /** A cable in any list. Without `onPress`, it opens the Cable card. */
-export function CableRow({
-  cable,
-  onPress = () => openCableCard(cable),
-  ...rowProps
-}: CableRowProps): ReactElement {
+export function CableRow({ cable, onPress, ...rowProps }: CableRowProps): ReactElement {
+  const openCableCard = useOpenCableCard();
   const { subtitle, badge, label } = describeCable(cable, useLookups());
   return (
     <ListRow
@@ -37,7 +30,7 @@ export function CableRow({
       label={label}
       badge={badge && <Badge {...badge} />}
       leading={<CableThumbnail endA={cable.endA} endB={cable.endB} colour={cable.colour} />}
-      onPress={onPress}
+      onPress={onPress ?? (() => openCableCard(cable.id))}
       {...rowProps}
     />
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { IconButton } from "@/components/controls/IconButton";
-import { useToggleFavourite } from "@/data/cableMutations";
+import { useToggleFavourites } from "@/data/cableMutations";
 import { useServices } from "@/data/services";
 import type { Cable } from "@/domain/cable/cable";
 
@@ -43,13 +43,13 @@ export function FavouriteButton({
   cable: Cable;
   variant?: StarToggleProps["variant"];
 }): ReactElement {
-  const toggleFavourite = useToggleFavourite();
+  const toggleFavourites = useToggleFavourites();
   return (
     <StarToggle
       label={`Favourite ${cable.name}`}
       isFavourite={cable.favourite}
       variant={variant}
-      onToggle={() => toggleFavourite({ id: cable.id })}
+      onToggle={() => toggleFavourites({ ids: [cable.id] })}
     />
   );
 }

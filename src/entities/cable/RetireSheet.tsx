@@ -7,50 +7,39 @@ import { TextField } from "@/components/form/TextField";
 import { useFormSubmit } from "@/components/form/useFormSubmit";
 import { Sheet } from "@/components/overlay/Sheet";
 import { SheetForm } from "@/components/overlay/SheetForm";
-import { useSheetCloseGuard } from "@/components/overlay/sheetContext";
-import { showSuccessToast } from "@/components/overlay/toast";
-import { useRetireCable } from "@/data/cableMutations";
-import { useServices } from "@/data/services";
 import {
-  type Cable,
   MAX_RETIRED_NOTE_LENGTH,
   RETIRE_REASON_LABELS,
   RETIRE_REASONS,
   type Retirement,
   retirementSchema,
 } from "@/domain/cable/cable";
+import { type CableOverlayProps, describeCables, useCableActions } from "./cableActions";
 
-interface RetireSheetProps {
-  cable: Cable;
-  onClose: () => void;
-}
-
-function RetireForm({ cable, onClose }: RetireSheetProps): ReactElement {
-  const { triggerHaptic } = useServices();
-  const retireCable = useRetireCable();
+function RetireForm({ cables, onDone, onClose }: CableOverlayProps): ReactElement {
+  const { createRetireAction } = useCableActions(cables, () => {
+    onClose();
+    onDone?.();
+  });
   const form = useForm<Retirement>({
     resolver: zodResolver(retirementSchema),
-    defaultValues: { note: "" },
+    defaultValues: { reason: undefined, note: "" },
   });
   const { field: reason } = useController({ control: form.control, name: "reason" });
-  const submitForm = useFormSubmit(form);
-  useSheetCloseGuard(form.formState.dirtyFields.note === true);
-
-  async function saveRetirement(retirement: Retirement): Promise<boolean> {
-    if (!(await retireCable({ id: cable.id, retirement }))) return false;
-    triggerHaptic();
-    showSuccessToast("Cable retired");
-    onClose();
-    return true;
-  }
+  const { submitForm, ...formState } = useFormSubmit(form);
 
   return (
     <SheetForm
-      title={`Retire ${cable.name}?`}
-      subtitle="It moves to Retired. You can restore it later."
+      {...formState}
+      title={`Retire ${describeCables(cables)}?`}
+      subtitle={
+        cables.length === 1
+          ? "It moves to Retired. You can restore it later."
+          : "They move to Retired. You can restore them later."
+      }
       endsWithInput
       isSaveDisabled={reason.value === undefined}
-      onSave={() => submitForm(saveRetirement)}
+      onSave={() => submitForm(createRetireAction)}
       onCancel={onClose}
     >
       <Field label="Reason">
@@ -67,13 +56,14 @@ function RetireForm({ cable, onClose }: RetireSheetProps): ReactElement {
         label="Note"
         placeholder="Optional"
         characterLimit={MAX_RETIRED_NOTE_LENGTH}
+        counter="always"
         multiline
       />
     </SheetForm>
   );
 }
 
-export function RetireSheet(props: RetireSheetProps): ReactElement {
+export function RetireSheet(props: CableOverlayProps): ReactElement {
   return (
     <Sheet height="content" onClose={props.onClose}>
       <RetireForm {...props} />

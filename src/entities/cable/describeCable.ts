@@ -23,10 +23,10 @@ function getBadge({ retiredReason, condition }: Cable): CableDescription["badge"
 
 export function describeCable(
   cable: Cable,
-  { registry, locations, unit }: Lookups,
+  { registry, locations, unitSystem }: Lookups,
 ): CableDescription {
   const ends = formatConnectorPair([cable.endA, cable.endB], registry);
-  const length = formatLength(cable.lengthCm, unit);
+  const length = formatLength(cable.lengthCm, unitSystem);
   const location = formatLocationPath(locations, cable.locationId);
   const badge = getBadge(cable);
   // The thumbnail cannot draw a free-text colour, so the subtitle names it.

@@ -1,34 +1,29 @@
-import { useEffect, useMemo, useState } from "react";
-import { useDebouncedCallback } from "use-debounce";
+import { useEffect } from "react";
+import { useDebounce } from "use-debounce";
 import { useLookups } from "@/data/lookups";
 import type { Cable } from "@/domain/cable/cable";
 import { getCableSearch } from "@/domain/search/cableSearch";
 
-export const SEARCH_DEBOUNCE_MS = 200;
+const SEARCH_DEBOUNCE_MS = 200;
 const INDEX_CHUNK_SIZE = 250;
 
-interface CableSearchState {
-  /** The text of the search field. */
-  query: string;
-  setQuery: (query: string) => void;
-  /** The query that `results` reflect. It follows typing after a delay, and clearing at once. */
+interface CableSearchResult {
+  /** The query that `matches` reflect. It follows typing after a delay, and clearing at once. */
   appliedQuery: string;
-  results: readonly Cable[];
+  matches: readonly Cable[];
 }
 
-export function useCableSearch(cables: readonly Cable[]): CableSearchState {
+export function useCableSearch(cables: readonly Cable[], query: string): CableSearchResult {
   const search = getCableSearch(useLookups().registry);
-  const [query, setFieldText] = useState("");
-  const [appliedQuery, setAppliedQuery] = useState("");
-  const scheduleSearch = useDebouncedCallback(setAppliedQuery, SEARCH_DEBOUNCE_MS);
+  const [debouncedQuery, { flush }] = useDebounce(query, SEARCH_DEBOUNCE_MS);
+  const appliedQuery = query === "" ? "" : debouncedQuery;
 
-  function setQuery(text: string): void {
-    setFieldText(text);
-    scheduleSearch(text);
-    if (text === "") scheduleSearch.flush();
-  }
+  // Otherwise the cleared query would return when typing resumes within the delay.
+  useEffect(() => {
+    if (query === "") flush();
+  }, [query, flush]);
 
-  // Normalizes the text in chunks between frames, so that the first search does not have to.
+  // Builds the search text in chunks between frames, so that the first search does not have to.
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
     function scheduleChunk(startIndex: number): void {
@@ -42,9 +37,5 @@ export function useCableSearch(cables: readonly Cable[]): CableSearchState {
     return () => clearTimeout(timer);
   }, [cables, search]);
 
-  const results = useMemo(
-    () => search.searchCables(cables, appliedQuery),
-    [search, cables, appliedQuery],
-  );
-  return { query, setQuery, appliedQuery, results };
+  return { appliedQuery, matches: search.searchCables(cables, appliedQuery) };
 }

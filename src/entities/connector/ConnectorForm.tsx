@@ -5,8 +5,8 @@ import { ChoiceChips } from "@/components/controls/ChoiceChips";
 import { Field } from "@/components/form/Field";
 import { TextField } from "@/components/form/TextField";
 import { useFormSubmit } from "@/components/form/useFormSubmit";
+import type { ClosingAction } from "@/components/form/useSubmitLock";
 import { SheetForm } from "@/components/overlay/SheetForm";
-import { useSheetCloseGuard } from "@/components/overlay/sheetContext";
 import { useSaveConnector } from "@/data/connectorMutations";
 import { useLookups } from "@/data/lookups";
 import {
@@ -45,21 +45,20 @@ export function ConnectorForm({
     },
   });
   const { field: family } = useController({ control: form.control, name: "family" });
-  const submitForm = useFormSubmit(form);
-  useSheetCloseGuard(form.formState.dirtyFields.label === true);
+  const { submitForm, ...formState } = useFormSubmit(form);
 
-  async function saveFields(fields: ConnectorFields): Promise<boolean> {
-    const savedConnector = await saveConnector({ key: connector?.key, fields });
-    if (savedConnector) onSaved(savedConnector);
-    return savedConnector !== null;
-  }
+  const createSaveAction = (fields: ConnectorFields): ClosingAction<CustomConnector> => ({
+    perform: () => saveConnector({ key: connector?.key, fields }),
+    close: onSaved,
+  });
 
   return (
     <SheetForm
+      {...formState}
       title={connector ? "Edit connector" : "New connector"}
       subtitle="It fits only ports with this same connector."
       action={action}
-      onSave={() => submitForm(saveFields)}
+      onSave={() => submitForm(createSaveAction)}
       onCancel={onCancel}
     >
       <TextField
@@ -68,7 +67,6 @@ export function ConnectorForm({
         label="Connector name"
         placeholder="Watch charger, 4-pin LED…"
         characterLimit={MAX_CONNECTOR_LABEL_LENGTH}
-        hint=""
       />
       <Field label="Family">
         <ChoiceChips

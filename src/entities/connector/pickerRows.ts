@@ -1,4 +1,5 @@
-import { groupItems, splitIntoChunks } from "@/domain/collections";
+import { chunk } from "es-toolkit";
+import { groupItems } from "@/domain/collections";
 import {
   CONNECTOR_FAMILIES,
   CONNECTOR_FAMILY_LABELS,
@@ -18,10 +19,10 @@ export interface PickerRow {
 }
 
 function createGroupRows(heading: string, connectors: readonly ConnectorDefinition[]): PickerRow[] {
-  return splitIntoChunks(connectors, PICKER_COLUMN_COUNT).map((chunk, index) => ({
+  return chunk(connectors, PICKER_COLUMN_COUNT).map((rowConnectors, index) => ({
     key: `${heading}/${index}`,
     heading: index === 0 ? heading : undefined,
-    connectors: chunk,
+    connectors: rowConnectors,
   }));
 }
 

@@ -21,7 +21,7 @@ export const DEVICE_KIND_DISPLAY: Record<DeviceKind, DeviceKindDisplay> = {
 };
 
 /** The ports that the form offers as one-tap chips. */
-export const USUAL_PORTS: Record<DeviceKind, readonly ConnectorKey[]> = {
+export const SUGGESTED_PORTS_BY_KIND: Record<DeviceKind, readonly ConnectorKey[]> = {
   phone: ["usb-c", "lightning", "micro-usb", "audio-3-5mm"],
   laptop: ["usb-c", "usb-a", "hdmi", "audio-3-5mm", "magsafe-3", "dc-barrel", "rj45"],
   tablet: ["usb-c", "lightning", "micro-usb", "audio-3-5mm"],

@@ -7,8 +7,8 @@ import { IconChoiceGrid } from "@/components/controls/IconChoiceGrid";
 import { Field } from "@/components/form/Field";
 import { TextField } from "@/components/form/TextField";
 import { useFormSubmit } from "@/components/form/useFormSubmit";
+import type { ClosingAction } from "@/components/form/useSubmitLock";
 import { SheetForm } from "@/components/overlay/SheetForm";
-import { useSheetCloseGuard } from "@/components/overlay/sheetContext";
 import { useSaveLocation } from "@/data/locationMutations";
 import { useLookups } from "@/data/lookups";
 import {
@@ -44,14 +44,12 @@ export function LocationForm({
   });
   const kind = useController({ control: form.control, name: "kind" });
   const parent = useController({ control: form.control, name: "parentId" });
-  const submitForm = useFormSubmit(form);
-  useSheetCloseGuard(form.formState.dirtyFields.name === true);
+  const { submitForm, ...formState } = useFormSubmit(form);
 
-  async function saveFields(fields: LocationFields): Promise<boolean> {
-    const savedLocation = await saveLocation({ id: location?.id, fields });
-    if (savedLocation) onSaved(savedLocation);
-    return savedLocation !== null;
-  }
+  const createSaveAction = (fields: LocationFields): ClosingAction<Location> => ({
+    perform: () => saveLocation({ id: location?.id, fields }),
+    close: onSaved,
+  });
 
   // The current parent comes first, so that it is visible without scrolling.
   const rooms = locations
@@ -63,8 +61,9 @@ export function LocationForm({
 
   return (
     <SheetForm
+      {...formState}
       title={location ? "Edit location" : "New location"}
-      onSave={() => submitForm(saveFields)}
+      onSave={() => submitForm(createSaveAction)}
       onCancel={onCancel}
     >
       <TextField
@@ -73,7 +72,6 @@ export function LocationForm({
         label="Location name"
         placeholder="Study, Drawer 2, Travel bag…"
         characterLimit={MAX_LOCATION_NAME_LENGTH}
-        hint=""
       />
       <Field label="Kind" error={kind.fieldState.error?.message}>
         <IconChoiceGrid

@@ -2,6 +2,7 @@ import { type ReactElement, useMemo, useState } from "react";
 import { TextButton } from "@/components/controls/TextButton";
 import { SearchableSheetList } from "@/components/overlay/SearchableSheetList";
 import { Sheet } from "@/components/overlay/Sheet";
+import { useSheetCloseGuard } from "@/components/overlay/sheetContext";
 import { useLookups } from "@/data/lookups";
 import { formatLocationPath, listLocationsByRoom } from "@/domain/location/location";
 import { UNASSIGNED_ID } from "@/domain/record";
@@ -12,11 +13,20 @@ import { LocationRow } from "./LocationRow";
 /** A null id is Unassigned. */
 interface LocationPickerProps {
   title: string;
-  selectedId: string | null;
+  detail?: string;
+  /** Undefined marks no row. */
+  selectedId: string | null | undefined;
+  /** True while the caller writes the choice. */
+  isBusy?: boolean;
   onSelect: (locationId: string | null) => void;
 }
 
-function LocationPicker({ title, selectedId, onSelect }: LocationPickerProps): ReactElement {
+function LocationPicker({
+  selectedId,
+  onSelect,
+  isBusy = false,
+  ...headerProps
+}: LocationPickerProps): ReactElement {
   const { locations } = useLookups();
   const [query, setQuery] = useState("");
   const [isCreating, setIsCreating] = useState(false);
@@ -24,6 +34,8 @@ function LocationPicker({ title, selectedId, onSelect }: LocationPickerProps): R
     () => [null, ...listLocationsByRoom(locations).map(({ id }) => id)],
     [locations],
   );
+
+  useSheetCloseGuard({ isDirty: false, isBusy });
 
   if (isCreating) {
     return (
@@ -40,7 +52,8 @@ function LocationPicker({ title, selectedId, onSelect }: LocationPickerProps): R
   }
   return (
     <SearchableSheetList
-      title={title}
+      {...headerProps}
+      isBusy={isBusy}
       action={<TextButton text="New location" onPress={() => setIsCreating(true)} />}
       pluralNoun="locations"
       query={query}

@@ -1,9 +1,9 @@
-import { type ReactElement, useState } from "react";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { SegmentedControl } from "@/components/controls/SegmentedControl";
 import { EmptyScreenView } from "@/components/screen/EmptyView";
-import { NotFoundScreen } from "@/components/screen/NotFoundScreen";
 import { StackScreen } from "@/components/screen/Screen";
 import { useRouteParam } from "@/components/screen/useRouteParam";
 import { useCatalogue } from "@/data/catalogueQuery";
@@ -25,14 +25,14 @@ export function CompatibilityScreen(): ReactElement {
   const deviceId = useRouteParam("deviceId");
   const otherDeviceId = useRouteParam("otherDeviceId");
   const cableId = useRouteParam("cableId");
-  const [mode, setMode] = useState<Mode>(cableId === undefined ? "device" : "cable");
+  // The mode is a parameter too, so that returning to this screen with another question resets it.
+  const modeParam = useRouteParam("mode") ?? (cableId === undefined ? "device" : "cable");
+  const mode: Mode = modeParam === "cable" ? "cable" : "device";
+  // A record that has been deleted counts as not chosen.
 
   const firstDevice = findRecord(devices, deviceId);
   const otherDevice = findRecord(devices, otherDeviceId);
   const cable = findRecord(cables, cableId);
-  if ((deviceId && !firstDevice) || (otherDeviceId && !otherDevice))
-    return <NotFoundScreen subject="Device" />;
-  if (cableId && !cable && mode === "cable") return <NotFoundScreen subject="Cable" />;
 
   function renderMode(): ReactElement {
     if (devices.length === 0) {
@@ -72,7 +72,7 @@ export function CompatibilityScreen(): ReactElement {
           options={MODES}
           labels={MODE_LABELS}
           value={mode}
-          onChange={setMode}
+          onChange={(nextMode) => router.setParams({ mode: nextMode })}
         />
       </View>
       {renderMode()}

@@ -5,7 +5,8 @@ import { AppText } from "@/components/controls/AppText";
 import { Button } from "@/components/controls/Button";
 import { IconButton } from "@/components/controls/IconButton";
 import type { SectionedListHandle } from "@/components/list/SectionedList";
-import { NotFoundScreen } from "@/components/screen/NotFoundScreen";
+import { useOpenScreen } from "@/components/screen/navigation";
+import { RecordScreen } from "@/components/screen/RecordScreen";
 import { ScreenFooter, StackScreen } from "@/components/screen/Screen";
 import { ScreenHeading } from "@/components/screen/ScreenHeading";
 import { ScrollContent } from "@/components/screen/ScrollContent";
@@ -23,15 +24,13 @@ import { PortTiles } from "./PortTiles";
 
 function DeviceDetail({ device }: { device: Device }): ReactElement {
   const matches = usePortMatches(device);
+  const openScreen = useOpenScreen();
   const listRef = useRef<SectionedListHandle>(null);
   const [isPicking, setIsPicking] = useState(false);
 
   function openLinkCheck(otherDevice: Device): void {
     setIsPicking(false);
-    router.navigate({
-      pathname: "/compatibility",
-      params: { deviceId: device.id, otherDeviceId: otherDevice.id },
-    });
+    openScreen("compatibility", { deviceId: device.id, otherDeviceId: otherDevice.id });
   }
 
   const header = (
@@ -90,7 +89,13 @@ function DeviceDetail({ device }: { device: Device }): ReactElement {
 
 export function DeviceDetailScreen(): ReactElement {
   const device = findRecord(useCatalogue().devices, useRouteParam("id"));
-  return device ? <DeviceDetail device={device} /> : <NotFoundScreen subject="Device" />;
+  return (
+    <RecordScreen
+      subject="Device"
+      record={device}
+      renderRecord={(record) => <DeviceDetail device={record} />}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -11,9 +11,9 @@ import { FormScreen } from "@/components/form/FormScreen";
 import { TextField } from "@/components/form/TextField";
 import { useFormScroll } from "@/components/form/useFormScroll";
 import { useFormSubmit } from "@/components/form/useFormSubmit";
+import type { ClosingAction } from "@/components/form/useSubmitLock";
 import { useUnsavedChangesGuard } from "@/components/form/useUnsavedChangesGuard";
-import { ConfirmDialog } from "@/components/overlay/Dialog";
-import { showSuccessToast } from "@/components/overlay/toast";
+import { ConfirmDialog } from "@/components/overlay/ConfirmDialog";
 import { navigateBack } from "@/components/screen/navigation";
 import { useCatalogue } from "@/data/catalogueQuery";
 import { useDeleteDevice, useSaveDevice } from "@/data/deviceMutations";
@@ -48,29 +48,26 @@ export function DeviceForm({ device }: { device?: Device }): ReactElement {
   const { field: kind } = useController({ control: form.control, name: "kind" });
   const { field: ports } = useController({ control: form.control, name: "ports" });
   const scroll = useFormScroll();
-  const submitForm = useFormSubmit(form, scroll.scrollToFirstError);
-  const { discardDialog, leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
+  const { submitForm, ...formState } = useFormSubmit(form, scroll.scrollToFirstError);
+  const { discardDialog, leaveScreen } = useUnsavedChangesGuard(formState);
 
-  async function saveFields(fields: DeviceFields): Promise<boolean> {
-    if (!(await saveDevice({ id: device?.id, fields }))) return false;
-    showSuccessToast("Device saved");
-    leaveScreen(navigateBack);
-    return true;
-  }
-
-  async function confirmDelete(id: string): Promise<boolean> {
-    if (!(await deleteDevice(id))) return false;
-    showSuccessToast("Device deleted");
-    setIsDeleting(false);
-    leaveScreen(() => router.dismissTo("/devices"));
-    return true;
-  }
+  const createSaveAction = (fields: DeviceFields): ClosingAction<Device> => ({
+    perform: () => saveDevice({ id: device?.id, fields }),
+    getToast: () => ({ title: "Device saved" }),
+    close: () => leaveScreen(navigateBack),
+  });
 
   return (
     <FormScreen
       title={device ? "Edit device" : "Add device"}
       scroll={scroll}
-      footer={<Button label="Save" onPress={() => submitForm(saveFields)} />}
+      footer={
+        <Button
+          label="Save"
+          isBusy={formState.isBusy}
+          onPress={() => submitForm(createSaveAction)}
+        />
+      }
     >
       <TextField
         control={form.control}
@@ -78,7 +75,6 @@ export function DeviceForm({ device }: { device?: Device }): ReactElement {
         label="Name"
         placeholder="Work laptop, Lounge TV…"
         characterLimit={MAX_DEVICE_NAME_LENGTH}
-        hint=""
       />
       <Field label="Kind">
         <IconChoiceGrid
@@ -118,7 +114,11 @@ export function DeviceForm({ device }: { device?: Device }): ReactElement {
           message="The device and its ports will be removed. Your cables stay as they are."
           confirmLabel="Delete"
           onClose={() => setIsDeleting(false)}
-          onConfirm={() => confirmDelete(device.id)}
+          action={{
+            perform: () => deleteDevice(device.id),
+            getToast: () => ({ title: "Device deleted" }),
+            close: () => leaveScreen(() => router.dismissTo("/devices")),
+          }}
         />
       )}
       {discardDialog}

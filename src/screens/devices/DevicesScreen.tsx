@@ -20,7 +20,7 @@ import { formatCount, formatInteger } from "@/domain/format";
 import { ConnectorGlyph } from "@/entities/connector/ConnectorGlyph";
 import { DeviceRow } from "@/entities/device/DeviceRow";
 import { DEVICE_KIND_DISPLAY } from "@/entities/device/deviceKinds";
-import { openDeviceForm } from "@/entities/device/deviceNavigation";
+import { openDeviceForm, useOpenDeviceDetail } from "@/entities/device/deviceNavigation";
 import { cornerRadius, sizes, spacing } from "@/theme/tokens";
 
 const MAX_GLYPH_COUNT = 3;
@@ -50,6 +50,7 @@ function DeviceSummaryRow({
   cables: readonly Cable[];
 }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
+  const openDeviceDetail = useOpenDeviceDetail();
   const glyphCount = width / fontScale >= MIN_WIDTH_FOR_GLYPHS ? MAX_GLYPH_COUNT : 0;
   const portText = formatCount(countPorts(device.ports), "port");
   const missingCount = countPortsWithoutCable(cables, device);
@@ -75,7 +76,7 @@ function DeviceSummaryRow({
           ))}
         </View>
       }
-      onPress={() => router.navigate(`/devices/${device.id}`)}
+      onPress={() => openDeviceDetail(device.id)}
     />
   );
 }

@@ -19,7 +19,7 @@ import {
 import { formatCount, formatInteger } from "@/domain/format";
 import { ConnectorGlyph } from "@/entities/connector/ConnectorGlyph";
 import { ConnectorPickerSheet } from "@/entities/connector/ConnectorPickerSheet";
-import { USUAL_PORTS } from "@/entities/device/deviceKinds";
+import { SUGGESTED_PORTS_BY_KIND } from "@/entities/device/deviceKinds";
 import { cornerRadius, palette, spacing } from "@/theme/tokens";
 
 interface PortRowProps {
@@ -45,6 +45,8 @@ function PortRow({ port, onAdd, onRemove }: PortRowProps): ReactElement {
           variant="plain"
           icon={isLastPort ? "trash-outline" : "remove"}
           label={isLastPort ? `Remove ${label}` : `One fewer ${label}`}
+          // At two ports, the next press would reach the Remove button.
+          isRepeatable={port.count > 2}
           onPress={onRemove}
         />
         <AppText
@@ -62,6 +64,7 @@ function PortRow({ port, onAdd, onRemove }: PortRowProps): ReactElement {
           label={`One more ${label}`}
           tone={isAtLimit ? "muted" : "primary"}
           disabled={isAtLimit}
+          isRepeatable
           onPress={onAdd}
         />
       </View>
@@ -78,7 +81,7 @@ interface PortsFieldProps {
 export function PortsField({ kind, ports, onChange }: PortsFieldProps): ReactElement {
   const { registry } = useLookups();
   const [isPicking, setIsPicking] = useState(false);
-  const suggestedKeys = USUAL_PORTS[kind].filter((key) => !hasPort(ports, key));
+  const suggestedKeys = SUGGESTED_PORTS_BY_KIND[kind].filter((key) => !hasPort(ports, key));
 
   return (
     <Field

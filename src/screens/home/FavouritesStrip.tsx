@@ -7,8 +7,8 @@ import { SectionHeader } from "@/components/list/SectionHeader";
 import { useLookups } from "@/data/lookups";
 import type { Cable } from "@/domain/cable/cable";
 import { formatLocationPath } from "@/domain/location/location";
-import { openCableCard } from "@/entities/cable/CableRow";
 import { CableThumbnail } from "@/entities/cable/CableThumbnail";
+import { useOpenCableCard } from "@/entities/cable/cableNavigation";
 import { describeCable } from "@/entities/cable/describeCable";
 import { sizes, spacing } from "@/theme/tokens";
 
@@ -16,12 +16,13 @@ const CARD_WIDTH = 148;
 
 const FavouriteCard = memo(function FavouriteCard({ cable }: { cable: Cable }): ReactElement {
   const lookups = useLookups();
+  const openCableCard = useOpenCableCard();
   const width = CARD_WIDTH * Math.min(useWindowDimensions().fontScale, 1.6);
   return (
     <Touchable
       testID="list-row"
       label={`Favourite: ${describeCable(cable, lookups).label}`}
-      onPress={() => openCableCard(cable)}
+      onPress={() => openCableCard(cable.id)}
     >
       <Card style={[styles.card, { width }]}>
         <CableThumbnail endA={cable.endA} endB={cable.endB} colour={cable.colour} />

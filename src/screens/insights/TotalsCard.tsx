@@ -35,7 +35,7 @@ function CountButton({
 
 export function TotalsCard({ statistics }: { statistics: CableStatistics }): ReactElement {
   const openCableList = useOpenCableList();
-  const { amount, unit } = formatTotalLength(statistics.totalLengthCm, useLookups().unit);
+  const { amount, unit } = formatTotalLength(statistics.totalLengthCm, useLookups().unitSystem);
   return (
     <Card style={styles.card}>
       <Touchable label={`Total length, ${amount} ${unit}`} onPress={() => openCableList({})}>

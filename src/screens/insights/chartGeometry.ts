@@ -1,4 +1,4 @@
-import { sumValues } from "@/domain/collections";
+import { sum } from "es-toolkit";
 
 const MIN_BAR_RATIO = 0.04;
 
@@ -23,7 +23,7 @@ export function calculateRingSegments(
   circumference: number,
   gap: number,
 ): RingSegment[] {
-  const totalCount = sumValues(counts, (count) => count);
+  const totalCount = sum(counts);
   const segmentCount = counts.filter((count) => count > 0).length;
   const gapLength = segmentCount > 1 ? gap : 0;
   const proportionalLength = circumference - 2 * gapLength * segmentCount;

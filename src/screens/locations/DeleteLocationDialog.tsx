@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
-import { ConfirmDialog } from "@/components/overlay/Dialog";
-import { showSuccessToast } from "@/components/overlay/toast";
+import { ConfirmDialog } from "@/components/overlay/ConfirmDialog";
 import { useCatalogue } from "@/data/catalogueQuery";
 import { useDeleteLocation } from "@/data/locationMutations";
 import type { Location } from "@/domain/location/location";
@@ -8,13 +7,12 @@ import { describeDeletion } from "./describeDeletion";
 
 interface DeleteLocationDialogProps {
   location: Location;
-  onDeleted: () => void;
+
   onClose: () => void;
 }
 
 export function DeleteLocationDialog({
   location,
-  onDeleted,
   onClose,
 }: DeleteLocationDialogProps): ReactElement {
   const catalogue = useCatalogue();
@@ -25,11 +23,9 @@ export function DeleteLocationDialog({
       message={describeDeletion(catalogue, location.id)}
       confirmLabel="Delete"
       onClose={onClose}
-      onConfirm={async () => {
-        if (!(await deleteLocation(location.id))) return false;
-        showSuccessToast("Location deleted");
-        onDeleted();
-        return true;
+      action={{
+        perform: () => deleteLocation(location.id),
+        getToast: () => ({ title: "Location deleted" }),
       }}
     />
   );

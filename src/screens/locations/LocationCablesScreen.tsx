@@ -3,8 +3,8 @@ import { Button } from "@/components/controls/Button";
 import { IconButton } from "@/components/controls/IconButton";
 import { SectionedList } from "@/components/list/SectionedList";
 import { EmptyView } from "@/components/screen/EmptyView";
-import { NotFoundScreen } from "@/components/screen/NotFoundScreen";
 import { navigateBack } from "@/components/screen/navigation";
+import { RecordScreen } from "@/components/screen/RecordScreen";
 import { ScreenFooter, StackScreen } from "@/components/screen/Screen";
 import { ScreenHeading } from "@/components/screen/ScreenHeading";
 import { ScrollContent } from "@/components/screen/ScrollContent";
@@ -12,6 +12,7 @@ import { useRouteParam } from "@/components/screen/useRouteParam";
 import { useCatalogue } from "@/data/catalogueQuery";
 import { useLookups } from "@/data/lookups";
 import { filterCables } from "@/domain/cable/cableFilters";
+import { sortCables } from "@/domain/cable/cableSort";
 import { formatCount } from "@/domain/format";
 import { type Location, UNASSIGNED_LABEL } from "@/domain/location/location";
 import { findRecord, UNASSIGNED_ID } from "@/domain/record";
@@ -33,9 +34,7 @@ function LocationActions({ location }: { location: Location }): ReactElement {
       />
       <IconButton icon="create-outline" label="Edit location" onPress={() => setOverlay("edit")} />
       {overlay === "edit" && <LocationEditorSheet location={location} onClose={closeOverlay} />}
-      {overlay === "delete" && (
-        <DeleteLocationDialog location={location} onDeleted={navigateBack} onClose={closeOverlay} />
-      )}
+      {overlay === "delete" && <DeleteLocationDialog location={location} onClose={closeOverlay} />}
     </>
   );
 }
@@ -46,7 +45,8 @@ function LocationCables({ location }: { location: Location | undefined }): React
   const lookups = useLookups();
   const locationId = location?.id ?? null;
   const rows = useMemo(
-    () => filterCables(cables, "active", { locationIds: [locationId] }, lookups),
+    () =>
+      sortCables(filterCables(cables, "active", { locationIds: [locationId] }, lookups), "name"),
     [cables, locationId, lookups],
   );
   const sections = useMemo(() => [{ key: "cables", rows }], [rows]);
@@ -112,6 +112,12 @@ function LocationCables({ location }: { location: Location | undefined }): React
 export function LocationCablesScreen(): ReactElement {
   const id = useRouteParam("id");
   const location = findRecord(useLookups().locations, id);
-  if (!location && id !== UNASSIGNED_ID) return <NotFoundScreen subject="Location" />;
-  return <LocationCables location={location} />;
+  if (id === UNASSIGNED_ID) return <LocationCables location={undefined} />;
+  return (
+    <RecordScreen
+      subject="Location"
+      record={location}
+      renderRecord={(record) => <LocationCables location={record} />}
+    />
+  );
 }

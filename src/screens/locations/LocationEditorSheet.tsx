@@ -12,7 +12,7 @@ interface LocationEditorSheetProps {
 
 export function LocationEditorSheet({ location, onClose }: LocationEditorSheetProps): ReactElement {
   function handleSaved(): void {
-    showSuccessToast("Location saved");
+    showSuccessToast({ title: "Location saved" });
     onClose();
   }
 

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/controls/Button";
@@ -15,6 +14,7 @@ import {
 } from "@/domain/location/location";
 import { UNASSIGNED_ID } from "@/domain/record";
 import { LocationRow } from "@/entities/location/LocationRow";
+import { useOpenLocation } from "@/entities/location/locationNavigation";
 import { spacing } from "@/theme/tokens";
 import { LocationEditorSheet } from "./LocationEditorSheet";
 
@@ -36,6 +36,7 @@ function buildSections(locations: readonly Location[]): ListSection<string | nul
 
 export function LocationsScreen(): ReactElement {
   const { cables, locations } = useCatalogue();
+  const openLocation = useOpenLocation();
   const [isAdding, setIsAdding] = useState(false);
   const sections = useMemo(() => buildSections(locations), [locations]);
   const cableCounts = useMemo(() => countCablesByLocation(cables, locations), [cables, locations]);
@@ -59,7 +60,7 @@ export function LocationsScreen(): ReactElement {
               <LocationRow
                 locationId={id}
                 cableCount={cableCounts.get(id) ?? 0}
-                onPress={() => router.navigate(`/locations/${id ?? UNASSIGNED_ID}`)}
+                onPress={() => openLocation(id)}
               />
             )}
             bottomPadding={FLOATING_BUTTON_CLEARANCE}

@@ -1,6 +1,6 @@
 import { isActiveCable } from "@/domain/cable/cable";
 import type { CatalogueRecords } from "@/domain/catalogue";
-import { formatCount, formatList } from "@/domain/format";
+import { formatCount, formatCounts } from "@/domain/format";
 import { findContainers } from "@/domain/location/location";
 
 /** Tells the user what deleting the location `locationId` does to its cables and containers. */
@@ -13,10 +13,8 @@ export function describeDeletion(
   const retiredCount = ownCables.length - activeCount;
   const containerCount = findContainers(locations, locationId).length;
 
-  const counts: string[] = [];
-  if (activeCount > 0) counts.push(formatCount(activeCount, "cable"));
-  if (retiredCount > 0) counts.push(formatCount(retiredCount, "retired cable"));
-  const cableSentence = `${formatList(counts) || "No cables"} will become Unassigned.`;
+  const counts = formatCounts({ cable: activeCount, "retired cable": retiredCount });
+  const cableSentence = `${counts || "No cables"} will become Unassigned.`;
   if (containerCount === 0) return cableSentence;
 
   const pronoun = containerCount === 1 ? "its" : "their";

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { IconButton } from "@/components/controls/IconButton";
-import { ConfirmDialog, MessageDialog } from "@/components/overlay/Dialog";
+import { ConfirmDialog } from "@/components/overlay/ConfirmDialog";
+import { MessageDialog } from "@/components/overlay/Dialog";
 import { Sheet } from "@/components/overlay/Sheet";
 import { showSuccessToast } from "@/components/overlay/toast";
 import { useDeleteConnector } from "@/data/connectorMutations";
@@ -41,11 +42,10 @@ export function ConnectorEditorSheet({
         message="No cable or device uses it."
         confirmLabel="Delete"
         onClose={() => setIsDeleting(false)}
-        onConfirm={async () => {
-          if (!(await deleteConnector(key))) return false;
-          showSuccessToast("Connector deleted");
-          onClose();
-          return true;
+        action={{
+          perform: () => deleteConnector(key),
+          getToast: () => ({ title: "Connector deleted" }),
+          close: onClose,
         }}
       />
     );
@@ -69,7 +69,7 @@ export function ConnectorEditorSheet({
           }
           onCancel={onClose}
           onSaved={() => {
-            showSuccessToast("Connector saved");
+            showSuccessToast({ title: "Connector saved" });
             onClose();
           }}
         />

@@ -1,63 +1,31 @@
 import { router } from "expo-router";
-import { type ReactElement, useState } from "react";
-import { Field } from "@/components/form/Field";
-import { InputBox } from "@/components/form/InputBox";
-import { Dialog, DialogButtons } from "@/components/overlay/Dialog";
-import { showSuccessToast } from "@/components/overlay/toast";
+import type { ReactElement } from "react";
+import { ConfirmDialog } from "@/components/overlay/ConfirmDialog";
 import { useCatalogue } from "@/data/catalogueQuery";
-import { useEraseCatalogue } from "@/data/transferMutations";
+import { useEraseCatalogue, useHasBackup } from "@/data/transferMutations";
 import { isCatalogueEmpty } from "@/domain/catalogue";
 import { describeRecords } from "./describeRecords";
 
-const CONFIRMATION_WORD = "ERASE";
-const PROMPT = `Type ${CONFIRMATION_WORD} to confirm`;
-
-function EraseForm({ onClose }: { onClose: () => void }): ReactElement {
-  const eraseCatalogue = useEraseCatalogue();
-  const [text, setText] = useState("");
-
-  async function confirmErase(): Promise<boolean> {
-    if (!(await eraseCatalogue())) return false;
-    showSuccessToast("All data erased");
-    onClose();
-    router.dismissTo("/");
-    return true;
-  }
-
-  return (
-    <>
-      <Field label={PROMPT}>
-        <InputBox
-          label={PROMPT}
-          value={text}
-          onChangeText={setText}
-          isRaised
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-      </Field>
-      <DialogButtons
-        confirmLabel="Erase"
-        isConfirmDisabled={text.trim() !== CONFIRMATION_WORD}
-        onConfirm={confirmErase}
-        onClose={onClose}
-      />
-    </>
-  );
-}
-
 export function EraseDialog({ onClose }: { onClose: () => void }): ReactElement {
   const catalogue = useCatalogue();
+  const eraseCatalogue = useEraseCatalogue();
   const subject = isCatalogueEmpty(catalogue)
     ? "settings"
     : `${describeRecords(catalogue)}, and your settings`;
+  const backupText = useHasBackup() ? " The copy from before your last import goes too." : "";
+
   return (
-    <Dialog
+    <ConfirmDialog
       title="Erase all data?"
-      message={`This removes your ${subject}. It can’t be undone.`}
+      message={`This removes your ${subject}.${backupText} It can’t be undone.`}
+      confirmLabel="Erase"
+      confirmationWord="ERASE"
+      action={{
+        perform: eraseCatalogue,
+        getToast: () => ({ title: "All data erased" }),
+        close: () => router.dismissTo("/"),
+      }}
       onClose={onClose}
-    >
-      <EraseForm onClose={onClose} />
-    </Dialog>
+    />
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { useSubmitLock } from "@/components/controls/useSubmitLock";
+import { type SubmitOutcome, useSubmitLock } from "@/components/form/useSubmitLock";
 import { MenuRow } from "@/components/list/MenuRow";
 import { showErrorToast } from "@/components/overlay/toast";
 import { useServices } from "@/data/services";
@@ -9,10 +9,10 @@ export function ExportRow(): ReactElement {
   const { shareFile } = useServices();
   const createExportFile = useCreateExportFile();
   // On Android, a second share throws while the first is pending.
-  const runLocked = useSubmitLock();
+  const { isBusy, runLocked } = useSubmitLock();
 
   // There is no success toast, because a cancelled share sheet resolves like a completed one.
-  async function exportCatalogue(): Promise<boolean> {
+  async function exportCatalogue(): Promise<SubmitOutcome> {
     const file = await createExportFile();
     try {
       if (file) await shareFile(file);
@@ -22,14 +22,14 @@ export function ExportRow(): ReactElement {
         "Sharing isn’t available, or the phone is out of space.",
       );
     }
-    return false;
+    return "staying-open";
   }
 
   return (
     <MenuRow
       icon="share-outline"
       title="Export catalogue"
-      subtitle="Save a copy as a JSON file"
+      subtitle={isBusy ? "Preparing the file…" : "Save a copy as a JSON file"}
       onPress={() => runLocked(exportCatalogue)}
     />
   );

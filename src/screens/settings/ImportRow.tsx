@@ -1,74 +1,87 @@
 import { type ReactElement, useState } from "react";
-import { useSubmitLock } from "@/components/controls/useSubmitLock";
+import { type SubmitOutcome, useSubmitLock } from "@/components/form/useSubmitLock";
 import { MenuRow } from "@/components/list/MenuRow";
-import { ConfirmDialog, MessageDialog } from "@/components/overlay/Dialog";
-import { showSuccessToast } from "@/components/overlay/toast";
+import { ConfirmDialog } from "@/components/overlay/ConfirmDialog";
+import { MessageDialog } from "@/components/overlay/Dialog";
 import { useCatalogue } from "@/data/catalogueQuery";
-import { useServices } from "@/data/services";
+import { type PickedFile, useServices } from "@/data/services";
 import { useImportCatalogue } from "@/data/transferMutations";
-import { type CatalogueSnapshot, isCatalogueEmpty } from "@/domain/catalogue";
-import { assertImportSize, parseImportFile } from "@/domain/transfer/importFile";
+import { isCatalogueEmpty } from "@/domain/catalogue";
+import { formatDateTime } from "@/domain/format";
+import { type ImportedCatalogue, parseImportFile } from "@/domain/transfer/importFile";
+import { assertImportSize } from "@/domain/transfer/limits";
 import { UserError } from "@/domain/userError";
 import { describeRecords } from "./describeRecords";
 
 type ImportState =
   | { step: "idle" | "reading" }
   | { step: "refused"; message: string }
-  | { step: "confirming"; snapshot: CatalogueSnapshot };
+  | { step: "confirming"; file: ImportedCatalogue };
+
+async function readImportFile(file: PickedFile): Promise<ImportedCatalogue> {
+  try {
+    assertImportSize(file.byteCount);
+    return parseImportFile(await file.readBytes());
+  } finally {
+    file.release();
+  }
+}
+
+function describeReadFailure(error: unknown): string {
+  return error instanceof UserError
+    ? error.message
+    : "The file couldn’t be read. Save it to this phone and try again.";
+}
 
 function ImportDialog({
-  snapshot,
+  file,
   onClose,
 }: {
-  snapshot: CatalogueSnapshot;
+  file: ImportedCatalogue;
   onClose: () => void;
 }): ReactElement {
   const catalogue = useCatalogue();
   const importCatalogue = useImportCatalogue();
   const isEmpty = isCatalogueEmpty(catalogue);
-  const fileSentence = `This file has ${describeRecords(snapshot)}.`;
+  const dateText = file.exportedAt ? ` It was exported on ${formatDateTime(file.exportedAt)}.` : "";
+  const fileText = `This file has ${describeRecords(file.snapshot)}.${dateText}`;
+
   return (
     <ConfirmDialog
       title={isEmpty ? "Import this catalogue?" : "Replace your catalogue?"}
       message={
         isEmpty
-          ? fileSentence
-          : `${fileSentence}\n\nIt will replace your ${describeRecords(catalogue)}. This can’t be undone.`
+          ? fileText
+          : `${fileText}\n\nIt will replace your ${describeRecords(catalogue)}. You can undo this in Settings.`
       }
       confirmLabel={isEmpty ? "Import" : "Replace"}
       variant={isEmpty ? "primary" : "destructive"}
-      onClose={onClose}
-      onConfirm={async () => {
-        if (!(await importCatalogue(snapshot))) return false;
-        showSuccessToast("Catalogue imported");
-        onClose();
-        return true;
+      action={{
+        perform: () => importCatalogue(file.snapshot),
+        getToast: () => ({ title: "Catalogue imported" }),
       }}
+      onClose={onClose}
     />
   );
 }
 
 export function ImportRow(): ReactElement {
   const { pickFile } = useServices();
-  const runLocked = useSubmitLock();
+  const { runLocked } = useSubmitLock();
   const [state, setState] = useState<ImportState>({ step: "idle" });
   const closeDialog = (): void => setState({ step: "idle" });
 
-  async function chooseFile(): Promise<boolean> {
+  async function chooseFile(): Promise<SubmitOutcome> {
     try {
-      const file = await pickFile();
-      if (!file) return false;
-      assertImportSize(file.byteCount);
-      setState({ step: "reading" });
-      setState({ step: "confirming", snapshot: parseImportFile(await file.readBytes()) });
+      const pickedFile = await pickFile();
+      if (pickedFile) {
+        setState({ step: "reading" });
+        setState({ step: "confirming", file: await readImportFile(pickedFile) });
+      }
     } catch (error) {
-      const message =
-        error instanceof UserError
-          ? error.message
-          : "The file couldn’t be read. Save it to this phone and try again.";
-      setState({ step: "refused", message });
+      setState({ step: "refused", message: describeReadFailure(error) });
     }
-    return false;
+    return "staying-open";
   }
 
   return (
@@ -79,9 +92,7 @@ export function ImportRow(): ReactElement {
         subtitle={state.step === "reading" ? "Reading the file…" : "Bring back an exported file"}
         onPress={() => runLocked(chooseFile)}
       />
-      {state.step === "confirming" && (
-        <ImportDialog snapshot={state.snapshot} onClose={closeDialog} />
-      )}
+      {state.step === "confirming" && <ImportDialog file={state.file} onClose={closeDialog} />}
       {state.step === "refused" && (
         <MessageDialog title="Nothing was imported" message={state.message} onClose={closeDialog} />
       )}

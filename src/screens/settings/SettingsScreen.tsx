@@ -9,6 +9,7 @@ import { StackScreen, useBottomPadding } from "@/components/screen/Screen";
 import { ScrollContent } from "@/components/screen/ScrollContent";
 import { useCatalogue } from "@/data/catalogueQuery";
 import { useUpdateSettings } from "@/data/settingsMutations";
+import { useHasBackup } from "@/data/transferMutations";
 import { formatInteger } from "@/domain/format";
 import { UNIT_SYSTEMS, type UnitSystem } from "@/domain/length/length";
 import { spacing } from "@/theme/tokens";
@@ -16,12 +17,14 @@ import { AboutApp } from "./AboutApp";
 import { EraseDialog } from "./EraseDialog";
 import { ExportRow } from "./ExportRow";
 import { ImportRow } from "./ImportRow";
+import { UndoImportRow } from "./UndoImportRow";
 
 const UNIT_SYSTEM_LABELS: Record<UnitSystem, string> = { metric: "Metric", imperial: "Imperial" };
 
 export function SettingsScreen(): ReactElement {
   const { settings, connectors } = useCatalogue();
   const updateSettings = useUpdateSettings();
+  const hasBackup = useHasBackup();
   const bottomPadding = useBottomPadding();
   const [isErasing, setIsErasing] = useState(false);
 
@@ -52,6 +55,7 @@ export function SettingsScreen(): ReactElement {
               />
               <ExportRow />
               <ImportRow />
+              {hasBackup && <UndoImportRow />}
             </RowCard>
           </Field>
           <RowCard>

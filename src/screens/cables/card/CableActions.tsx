@@ -3,14 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/controls/AppText";
 import { Icon, type IconName } from "@/components/controls/Icon";
 import { Touchable } from "@/components/controls/Touchable";
-import { showSuccessToast } from "@/components/overlay/toast";
-import { navigateBack } from "@/components/screen/navigation";
-import { useMoveCable } from "@/data/cableMutations";
 import { type Cable, isActiveCable } from "@/domain/cable/cable";
+import { CableOverlay, type CableRequest } from "@/entities/cable/CableOverlay";
 import { openCableForm } from "@/entities/cable/cableNavigation";
-import { DeleteCableDialog } from "@/entities/cable/DeleteCableDialog";
-import { RetireSheet } from "@/entities/cable/RetireSheet";
-import { LocationPickerSheet } from "@/entities/location/LocationPickerSheet";
 import { cornerRadius, palette, sizes, spacing, type Tone } from "@/theme/tokens";
 
 interface ActionButtonProps {
@@ -32,48 +27,33 @@ function ActionButton({ label, icon, tone, onPress }: ActionButtonProps): ReactE
 }
 
 export function CableActions({ cable }: { cable: Cable }): ReactElement {
-  const moveCable = useMoveCable();
-  const [overlay, setOverlay] = useState<"move" | "retire" | "delete" | null>(null);
-  const closeOverlay = (): void => setOverlay(null);
-
-  async function selectLocation(locationId: string | null): Promise<void> {
-    if (locationId !== cable.locationId) {
-      if (!(await moveCable({ id: cable.id, locationId }))) return;
-      showSuccessToast("Cable moved");
-    }
-    closeOverlay();
-  }
+  const [request, setRequest] = useState<CableRequest | null>(null);
+  const requestAction = (action: CableRequest["action"]): void =>
+    setRequest({ action, cables: [cable] });
 
   return (
     <View style={styles.row}>
-      <ActionButton label="Move" icon="cube-outline" onPress={() => setOverlay("move")} />
+      <ActionButton label="Move" icon="cube-outline" onPress={() => requestAction("move")} />
       <ActionButton
         label="Duplicate"
         icon="copy-outline"
         onPress={() => openCableForm({ duplicateId: cable.id })}
       />
       {isActiveCable(cable) ? (
-        <ActionButton label="Retire" icon="archive-outline" onPress={() => setOverlay("retire")} />
+        <ActionButton
+          label="Retire"
+          icon="archive-outline"
+          onPress={() => requestAction("retire")}
+        />
       ) : (
         <ActionButton
           label="Delete"
           icon="trash-outline"
           tone="danger"
-          onPress={() => setOverlay("delete")}
+          onPress={() => requestAction("delete")}
         />
       )}
-      {overlay === "move" && (
-        <LocationPickerSheet
-          title="Move to"
-          selectedId={cable.locationId}
-          onSelect={selectLocation}
-          onClose={closeOverlay}
-        />
-      )}
-      {overlay === "retire" && <RetireSheet cable={cable} onClose={closeOverlay} />}
-      {overlay === "delete" && (
-        <DeleteCableDialog cable={cable} onDeleted={navigateBack} onClose={closeOverlay} />
-      )}
+      {request && <CableOverlay request={request} onClose={() => setRequest(null)} />}
     </View>
   );
 }

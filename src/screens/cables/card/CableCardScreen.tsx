@@ -1,14 +1,14 @@
 import { router } from "expo-router";
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, useEffect, useEffectEvent } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/controls/AppText";
 import { Badge } from "@/components/controls/Badge";
 import { IconButton } from "@/components/controls/IconButton";
-import { NotFoundScreen } from "@/components/screen/NotFoundScreen";
+import { RecordScreen } from "@/components/screen/RecordScreen";
 import { StackScreen, useBottomPadding } from "@/components/screen/Screen";
 import { ScrollContent } from "@/components/screen/ScrollContent";
 import { useRouteParam } from "@/components/screen/useRouteParam";
-import { useMarkCableViewed } from "@/data/cableMutations";
+import { useMarkCablesViewed } from "@/data/cableMutations";
 import { useCatalogue } from "@/data/catalogueQuery";
 import { useLookups } from "@/data/lookups";
 import { type Cable, CONDITION_LABELS, isActiveCable } from "@/domain/cable/cable";
@@ -25,13 +25,14 @@ import { FitsSection } from "./FitsSection";
 import { RetirementSection } from "./RetirementSection";
 
 function CableCard({ cable, devices }: { cable: Cable; devices: readonly Device[] }): ReactElement {
-  const { unit } = useLookups();
+  const { unitSystem } = useLookups();
   const bottomPadding = useBottomPadding();
-  const markCableViewed = useMarkCableViewed();
+  const markCablesViewed = useMarkCablesViewed();
+  const markViewed = useEffectEvent((id: string) => markCablesViewed({ ids: [id] }));
 
   useEffect(() => {
-    markCableViewed({ id: cable.id });
-  }, [cable.id, markCableViewed]);
+    markViewed(cable.id);
+  }, [cable.id]);
 
   const actions = (
     <>
@@ -67,7 +68,7 @@ function CableCard({ cable, devices }: { cable: Cable; devices: readonly Device[
           colour={cable.colour}
           caption={
             <AppText variant="label" tone="muted" align="center" style={styles.length}>
-              {formatDetailedLength(cable.lengthCm, unit)}
+              {formatDetailedLength(cable.lengthCm, unitSystem)}
             </AppText>
           }
         />
@@ -88,7 +89,13 @@ function CableCard({ cable, devices }: { cable: Cable; devices: readonly Device[
 export function CableCardScreen(): ReactElement {
   const { cables, devices } = useCatalogue();
   const cable = findRecord(cables, useRouteParam("id"));
-  return cable ? <CableCard cable={cable} devices={devices} /> : <NotFoundScreen subject="Cable" />;
+  return (
+    <RecordScreen
+      subject="Cable"
+      record={cable}
+      renderRecord={(record) => <CableCard cable={record} devices={devices} />}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

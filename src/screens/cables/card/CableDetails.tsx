@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { RowCard } from "@/components/list/Card";
@@ -7,13 +6,14 @@ import { useLookups } from "@/data/lookups";
 import type { Cable } from "@/domain/cable/cable";
 import { formatDateTime } from "@/domain/format";
 import { formatLocationPath } from "@/domain/location/location";
-import { UNASSIGNED_ID } from "@/domain/record";
 import { ColourSwatch } from "@/entities/cable/ColourSwatch";
+import { useOpenLocation } from "@/entities/location/locationNavigation";
 import { findCableColour } from "@/theme/cableColours";
 import { DetailRow } from "./DetailRow";
 
 export function CableDetails({ cable }: { cable: Cable }): ReactElement {
   const { locations } = useLookups();
+  const openLocation = useOpenLocation();
   const colourValue = findCableColour(cable.colour);
   return (
     <View>
@@ -22,7 +22,7 @@ export function CableDetails({ cable }: { cable: Cable }): ReactElement {
         <DetailRow
           label="Location"
           value={formatLocationPath(locations, cable.locationId)}
-          onPress={() => router.navigate(`/locations/${cable.locationId ?? UNASSIGNED_ID}`)}
+          onPress={() => openLocation(cable.locationId)}
         />
         <DetailRow
           label="Colour"

@@ -1,10 +1,10 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { TextButton } from "@/components/controls/TextButton";
 import { RowCard } from "@/components/list/Card";
 import { SectionHeader } from "@/components/list/SectionHeader";
 import { MissingNotice } from "@/components/screen/Note";
+import { useOpenScreen } from "@/components/screen/navigation";
 import type { Cable } from "@/domain/cable/cable";
 import { findCompatibleDevices, needsPowerCheck } from "@/domain/compatibility/compatibility";
 import type { Device } from "@/domain/device/device";
@@ -23,6 +23,7 @@ export function FitsSection({
   cable: Cable;
   devices: readonly Device[];
 }): ReactElement {
+  const openScreen = useOpenScreen();
   const matches = findCompatibleDevices(cable, devices);
   if (matches.length === 0) {
     return (
@@ -36,8 +37,7 @@ export function FitsSection({
     );
   }
 
-  const openAllMatches = (): void =>
-    router.navigate({ pathname: "/compatibility", params: { cableId: cable.id } });
+  const openAllMatches = (): void => openScreen("compatibility", { cableId: cable.id });
   return (
     <View>
       <SectionHeader

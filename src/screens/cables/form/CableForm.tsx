@@ -9,13 +9,12 @@ import { FormScreen } from "@/components/form/FormScreen";
 import { TextField } from "@/components/form/TextField";
 import { useFormScroll } from "@/components/form/useFormScroll";
 import { useFormSubmit } from "@/components/form/useFormSubmit";
+import type { ClosingAction } from "@/components/form/useSubmitLock";
 import { useUnsavedChangesGuard } from "@/components/form/useUnsavedChangesGuard";
-import { showSuccessToast } from "@/components/overlay/toast";
 import { navigateBack } from "@/components/screen/navigation";
 import type { Mutate } from "@/data/catalogueMutation";
 import { useLookups } from "@/data/lookups";
 import {
-  type Cable,
   type CableFields,
   CONDITION_LABELS,
   CONDITIONS,
@@ -26,6 +25,7 @@ import {
   createBlankCableForm,
   createCableFormSchema,
 } from "@/domain/cable/cableForm";
+import type { CableRevision } from "@/domain/cable/cableRevision";
 import { MAX_NOTES_LENGTH } from "@/domain/record";
 import { StarToggle } from "@/entities/cable/FavouriteButton";
 import { ColourField } from "./ColourField";
@@ -39,7 +39,7 @@ interface CableFormProps {
   initialValues: CableFormValues;
   /** The exact length of the cable that `initialValues` came from. */
   sourceLengthCm?: number;
-  saveCable: Mutate<CableFields, Cable>;
+  saveCable: Mutate<CableFields, CableRevision[]>;
   /** Offers "Save and add another", and receives the values that the next form starts with. */
   onAddAnother?: (initialValues: CableFormValues) => void;
 }
@@ -51,34 +51,34 @@ export function CableForm({
   saveCable,
   onAddAnother,
 }: CableFormProps): ReactElement {
-  const { registry, unit } = useLookups();
+  const { registry, unitSystem } = useLookups();
   const form = useForm<CableFormValues, unknown, CableFields>({
-    resolver: zodResolver(createCableFormSchema(registry, unit, sourceLengthCm)),
+    resolver: zodResolver(createCableFormSchema(registry, unitSystem, sourceLengthCm)),
     defaultValues: initialValues,
   });
   const { control } = form;
   const scroll = useFormScroll();
-  const submitForm = useFormSubmit(form, scroll.scrollToFirstError);
-  const { discardDialog, leaveScreen } = useUnsavedChangesGuard(form.formState.isDirty);
+  const { submitForm, ...formState } = useFormSubmit(form, scroll.scrollToFirstError);
+  const { discardDialog, leaveScreen } = useUnsavedChangesGuard(formState);
 
-  async function saveAndClose(fields: CableFields): Promise<boolean> {
-    if (!(await saveCable(fields))) return false;
-    showSuccessToast("Cable saved");
-    leaveScreen(navigateBack);
-    return true;
-  }
+  const saveAndClose = (fields: CableFields): ClosingAction<CableRevision[]> => ({
+    perform: () => saveCable(fields),
+    getToast: () => ({ title: "Cable saved" }),
+    close: () => leaveScreen(navigateBack),
+  });
 
-  async function saveAndAddAnother(fields: CableFields): Promise<boolean> {
-    if (!(await saveCable(fields))) return false;
-    showSuccessToast(`${fields.name} saved`);
-    Keyboard.dismiss();
-    onAddAnother?.({
-      ...createBlankCableForm(unit),
-      locationId: fields.locationId,
-      length: { text: "", unit: form.getValues("length").unit },
-    });
-    return true;
-  }
+  const saveAndAddAnother = (fields: CableFields): ClosingAction<CableRevision[]> => ({
+    perform: () => saveCable(fields),
+    getToast: () => ({ title: `${fields.name} saved` }),
+    close() {
+      Keyboard.dismiss();
+      onAddAnother?.({
+        ...createBlankCableForm(unitSystem),
+        locationId: fields.locationId,
+        length: { text: "", unit: form.getValues("length").unit },
+      });
+    },
+  });
 
   const favouriteToggle = (
     <Controller
@@ -103,7 +103,7 @@ export function CableForm({
           onPress={() => submitForm(saveAndAddAnother)}
         />
       )}
-      <Button label="Save" onPress={() => submitForm(saveAndClose)} />
+      <Button label="Save" isBusy={formState.isBusy} onPress={() => submitForm(saveAndClose)} />
     </ButtonRow>
   );
 

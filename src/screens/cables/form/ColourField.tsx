@@ -55,7 +55,6 @@ export function ColourField({ control }: CableFieldProps): ReactElement {
           label="Colour name"
           placeholder="Silver, red and black braid…"
           characterLimit={MAX_COLOUR_LENGTH}
-          hint=""
         />
       )}
     </Field>

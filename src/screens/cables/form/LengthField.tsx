@@ -20,7 +20,7 @@ import type { CableFieldProps } from "./cableFormControl";
 const UNIT_LABELS: Record<LengthUnit, string> = { cm: "cm", m: "m", in: "in", ft: "ft" };
 
 export function LengthField({ control }: CableFieldProps): ReactElement {
-  const { unit: system } = useLookups();
+  const { unitSystem: system } = useLookups();
   const { field, fieldState } = useController({ control, name: "length" });
   const parsedLength = parseLength(field.value);
 

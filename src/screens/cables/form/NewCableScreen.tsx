@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { NotFoundScreen } from "@/components/screen/NotFoundScreen";
 import { useRouteParam } from "@/components/screen/useRouteParam";
-import { useCreateCable } from "@/data/cableMutations";
+import { useCreateCables } from "@/data/cableMutations";
 import { useCatalogue } from "@/data/catalogueQuery";
 import { useLookups } from "@/data/lookups";
 import {
@@ -21,10 +21,10 @@ interface FormStart {
 
 /** Returns a blank form with the ends and location of the route, where those exist. */
 function useBlankFormFromRoute(): CableFormValues {
-  const { registry, locations, unit } = useLookups();
+  const { registry, locations, unitSystem } = useLookups();
   const resolveEnd = (key = ""): string => (registry.hasConnector(key) ? key : "");
   return {
-    ...createBlankCableForm(unit),
+    ...createBlankCableForm(unitSystem),
     endA: resolveEnd(useRouteParam("endA")),
     endB: resolveEnd(useRouteParam("endB")),
     locationId: findRecord(locations, useRouteParam("locationId"))?.id ?? null,
@@ -33,15 +33,17 @@ function useBlankFormFromRoute(): CableFormValues {
 
 export function NewCableScreen(): ReactElement {
   const { cables } = useCatalogue();
-  const { registry, unit } = useLookups();
-  const createCable = useCreateCable();
+  const { registry, unitSystem } = useLookups();
+  const createCables = useCreateCables();
   const blankValues = useBlankFormFromRoute();
   const duplicateId = useRouteParam("duplicateId");
   const original = findRecord(cables, duplicateId);
 
   const [start, setStart] = useState<FormStart>(() => ({
     savedCount: 0,
-    initialValues: original ? createPrefilledCableForm(original, registry, unit) : blankValues,
+    initialValues: original
+      ? createPrefilledCableForm(original, registry, unitSystem)
+      : blankValues,
     sourceLengthCm: original?.lengthCm,
   }));
 
@@ -52,7 +54,7 @@ export function NewCableScreen(): ReactElement {
       title="Add cable"
       initialValues={start.initialValues}
       sourceLengthCm={start.sourceLengthCm}
-      saveCable={createCable}
+      saveCable={(fields) => createCables({ fields, count: 1 })}
       onAddAnother={(initialValues) =>
         setStart({ savedCount: start.savedCount + 1, initialValues })
       }

@@ -7,42 +7,41 @@ import { SegmentedControl } from "@/components/controls/SegmentedControl";
 import { SELECTED_SURFACE } from "@/components/controls/selectionStyle";
 import { SearchField } from "@/components/form/SearchField";
 import { useLookups } from "@/data/lookups";
-import { useUpdateSettings } from "@/data/settingsMutations";
-import { CABLE_STATUSES, type CableStatus } from "@/domain/cable/cable";
-import type { CableFilters } from "@/domain/cable/cableFilters";
+import { CABLE_STATUSES, type Cable, isActiveCable } from "@/domain/cable/cable";
 import { formatInteger } from "@/domain/format";
+import { useCableListState, useUpdateCableList } from "@/entities/cable/cableListState";
 import { cornerRadius, sizes, spacing } from "@/theme/tokens";
 import { listAppliedFilters } from "./appliedFilters";
+import type { ListFilters } from "./useListFilters";
 
 interface CableListControlsProps {
-  query: string;
-  onQueryChange: (query: string) => void;
-  status: CableStatus;
-  onStatusChange: (status: CableStatus) => void;
-  statusCounts: Record<CableStatus, number>;
-  filters: CableFilters;
+  /** The cables of either status that match the search, which the segments count. */
+  matches: readonly Cable[];
+  listFilters: ListFilters;
   onOpenFilters: () => void;
 }
 
 /** The search field, the segments and the chips of the applied filters. */
 export function CableListControls({
-  query,
-  onQueryChange,
-  status,
-  onStatusChange,
-  statusCounts,
-  filters,
+  matches,
+  listFilters,
   onOpenFilters,
 }: CableListControlsProps): ReactElement {
-  const updateSettings = useUpdateSettings();
-  const appliedFilters = listAppliedFilters(filters, useLookups());
+  const { query, status } = useCableListState();
+  const updateList = useUpdateCableList();
+  const appliedFilters = listAppliedFilters(listFilters.filters, useLookups());
+  const activeCount = matches.filter(isActiveCable).length;
   const hasFilters = appliedFilters.length > 0;
 
   return (
     <View style={styles.controls}>
       <View style={styles.searchRow}>
         <View style={styles.search}>
-          <SearchField label="Search cables" value={query} onChangeText={onQueryChange} />
+          <SearchField
+            label="Search cables"
+            value={query}
+            onChangeText={(text) => updateList({ query: text })}
+          />
         </View>
         <IconButton
           icon="options-outline"
@@ -58,11 +57,11 @@ export function CableListControls({
         label="Status"
         options={CABLE_STATUSES}
         labels={{
-          active: `Active ${formatInteger(statusCounts.active)}`,
-          retired: `Retired ${formatInteger(statusCounts.retired)}`,
+          active: `Active ${formatInteger(activeCount)}`,
+          retired: `Retired ${formatInteger(matches.length - activeCount)}`,
         }}
         value={status}
-        onChange={onStatusChange}
+        onChange={(nextStatus) => updateList({ status: nextStatus })}
       />
       {hasFilters && (
         <ChipScroller
@@ -74,9 +73,7 @@ export function CableListControls({
               label={`Remove filter ${text}`}
               isSelected
               trailingIcon="close"
-              onPress={() =>
-                updateSettings(({ listFilters }) => ({ listFilters: removeFrom(listFilters) }))
-              }
+              onPress={() => listFilters.removeFilter(removeFrom)}
             />
           )}
         />

@@ -3,11 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/controls/AppText";
 import { FLOATING_BUTTON_CLEARANCE } from "@/components/controls/FloatingButton";
 import { SectionedList } from "@/components/list/SectionedList";
-import { type Cable, isActiveCable } from "@/domain/cable/cable";
+import type { Cable } from "@/domain/cable/cable";
 import type { CableSort } from "@/domain/cable/cableSort";
 import { formatCount } from "@/domain/format";
-import { DeleteCableDialog } from "@/entities/cable/DeleteCableDialog";
-import { RetireSheet } from "@/entities/cable/RetireSheet";
+import { CableOverlay, type CableRequest } from "@/entities/cable/CableOverlay";
 import { spacing } from "@/theme/tokens";
 import { SORT_DISPLAY } from "./SortSheet";
 import { SwipeableCableRow } from "./SwipeableCableRow";
@@ -25,9 +24,8 @@ export const CableResults = memo(function CableResults({
   sort,
   scrollResetKey,
 }: CableResultsProps): ReactElement {
-  const [swipedCable, setSwipedCable] = useState<Cable | null>(null);
+  const [request, setRequest] = useState<CableRequest | null>(null);
   const sections = useMemo(() => [{ key: "cables", rows: cables }], [cables]);
-  const closeOverlay = (): void => setSwipedCable(null);
 
   const summary = (
     <View style={styles.summary}>
@@ -45,16 +43,11 @@ export const CableResults = memo(function CableResults({
         sections={sections}
         header={summary}
         getRowKey={(cable) => cable.id}
-        renderRow={(cable) => <SwipeableCableRow cable={cable} onSwipe={setSwipedCable} />}
+        renderRow={(cable) => <SwipeableCableRow cable={cable} onSwipe={setRequest} />}
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
         scrollResetKey={scrollResetKey}
       />
-      {swipedCable &&
-        (isActiveCable(swipedCable) ? (
-          <RetireSheet cable={swipedCable} onClose={closeOverlay} />
-        ) : (
-          <DeleteCableDialog cable={swipedCable} onDeleted={closeOverlay} onClose={closeOverlay} />
-        ))}
+      {request && <CableOverlay request={request} onClose={() => setRequest(null)} />}
     </>
   );
 });

@@ -1,55 +1,42 @@
 import { useNavigation } from "expo-router";
-import { type ReactElement, useEffect, useState } from "react";
+import type { BottomTabNavigationProp } from "expo-router/js-tabs";
+import { type ReactElement, useEffect } from "react";
 import { Button } from "@/components/controls/Button";
-import { IconButton } from "@/components/controls/IconButton";
 import { EmptyScreenView } from "@/components/screen/EmptyView";
 import { TabScreen } from "@/components/screen/Screen";
-import { useRouteParam } from "@/components/screen/useRouteParam";
 import { useCatalogue } from "@/data/catalogueQuery";
 import { CableIllustration } from "@/entities/cable/CableThumbnail";
+import { INITIAL_LIST_STATE, useUpdateCableList } from "@/entities/cable/cableListState";
 import { openCableForm } from "@/entities/cable/cableNavigation";
 import { CableBrowser } from "./CableBrowser";
-import { SortSheet } from "./SortSheet";
 
 export function CablesScreen(): ReactElement {
   const { cables, settings } = useCatalogue();
-  const navigation = useNavigation<{ setParams: (params: { status: undefined }) => void }>();
-  const initialStatus = useRouteParam("status") === "retired" ? "retired" : "active";
-  const resetKey = useRouteParam("resetKey");
-  const [isSorting, setIsSorting] = useState(false);
+  const navigation = useNavigation<BottomTabNavigationProp<Record<string, undefined>>>();
+  const updateList = useUpdateCableList();
+  const isEmpty = cables.length === 0;
 
-  // `status` applies to one visit. Left on the route, it would return whenever the list remounts.
+  useEffect(
+    () => navigation.addListener("tabPress", () => updateList({ temporaryFilters: null })),
+    [navigation, updateList],
+  );
+
+  // A search or segment that outlived the last cable would hide the next one.
   useEffect(() => {
-    if (initialStatus === "retired") navigation.setParams({ status: undefined });
-  }, [initialStatus, navigation]);
+    if (isEmpty) updateList(INITIAL_LIST_STATE);
+  }, [isEmpty, updateList]);
 
-  if (cables.length === 0) {
-    return (
-      <TabScreen title="Cables">
-        <EmptyScreenView
-          illustration={<CableIllustration />}
-          title="No cables yet"
-          message="Start with the one nearest to you, which takes just a few taps."
-        >
-          <Button label="Add cable" icon="add" onPress={openCableForm} />
-        </EmptyScreenView>
-      </TabScreen>
-    );
-  }
+  if (!isEmpty) return <CableBrowser cables={cables} settings={settings} />;
+
   return (
-    <TabScreen
-      title="Cables"
-      actions={<IconButton icon="swap-vertical" label="Sort" onPress={() => setIsSorting(true)} />}
-    >
-      <CableBrowser
-        key={resetKey}
-        cables={cables}
-        settings={settings}
-        initialStatus={initialStatus}
-      />
-      {isSorting && (
-        <SortSheet selectedSort={settings.listSort} onClose={() => setIsSorting(false)} />
-      )}
+    <TabScreen title="Cables">
+      <EmptyScreenView
+        illustration={<CableIllustration />}
+        title="No cables yet"
+        message="Start with the one nearest to you, which takes just a few taps."
+      >
+        <Button label="Add cable" icon="add" onPress={openCableForm} />
+      </EmptyScreenView>
     </TabScreen>
   );
 }

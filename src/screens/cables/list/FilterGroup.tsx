@@ -1,8 +1,8 @@
+import { xor } from "es-toolkit";
 import type { ReactElement, ReactNode } from "react";
 import { Chip, ChipWrap } from "@/components/controls/Chip";
 import { ChipScroller } from "@/components/controls/ChipScroller";
 import { Field } from "@/components/form/Field";
-import { toggleItem } from "@/domain/collections";
 import { formatInteger } from "@/domain/format";
 import type { Tone } from "@/theme/tokens";
 
@@ -37,7 +37,7 @@ export function FilterGroup<Value>({
         label={`${label}: ${getText(value)}`}
         leading={renderLeading?.(value, isSelected ? "accent" : "secondary")}
         isSelected={isSelected}
-        onPress={() => onChange(toggleItem(selectedValues, value))}
+        onPress={() => onChange(xor(selectedValues, [value]))}
       />
     );
   }

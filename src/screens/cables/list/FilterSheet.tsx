@@ -1,63 +1,73 @@
-import { type ReactElement, useMemo, useState } from "react";
+import { isEqual } from "es-toolkit";
+import { type ReactElement, useState } from "react";
 import { Button } from "@/components/controls/Button";
 import { SwitchRow } from "@/components/controls/SwitchRow";
 import { TextButton } from "@/components/controls/TextButton";
+import { useSubmitLock } from "@/components/form/useSubmitLock";
 import { Sheet } from "@/components/overlay/Sheet";
 import { SheetScrollContent } from "@/components/overlay/SheetScrollContent";
+import { useSheetCloseGuard } from "@/components/overlay/sheetContext";
 import { useCatalogue } from "@/data/catalogueQuery";
 import { useLookups } from "@/data/lookups";
-import { useUpdateSettings } from "@/data/settingsMutations";
-import { type CableStatus, CONDITION_LABELS, CONDITIONS } from "@/domain/cable/cable";
+import { type Cable, CONDITION_LABELS, CONDITIONS } from "@/domain/cable/cable";
 import { type CableFilters, filterCables, normalizeFilters } from "@/domain/cable/cableFilters";
 import { CATEGORY_LABELS } from "@/domain/cable/category";
 import { formatCount } from "@/domain/format";
 import { createLengthRangeInput, parseLengthRange } from "@/domain/length/lengthRange";
 import { formatLocationPath } from "@/domain/location/location";
-import { getCableSearch } from "@/domain/search/cableSearch";
+import { useCableListState, useUpdateCableList } from "@/entities/cable/cableListState";
 import { ConnectorGlyph } from "@/entities/connector/ConnectorGlyph";
 import { FilterGroup } from "./FilterGroup";
 import { listFilterOptions } from "./filterOptions";
 import { LengthRangeField } from "./LengthRangeField";
+import type { ListFilters } from "./useListFilters";
 
 interface FilterSheetProps {
-  /** The segment and search of the list, which the result count includes. */
-  status: CableStatus;
-  query: string;
-  onClearSearch: () => void;
+  /** The cables that match the list's search, which the result count includes. */
+  matches: readonly Cable[];
+  listFilters: ListFilters;
   onClose: () => void;
 }
 
-function FilterForm({ status, query, onClearSearch, onClose }: FilterSheetProps): ReactElement {
+function FilterForm({ matches, listFilters, onClose }: FilterSheetProps): ReactElement {
   const catalogue = useCatalogue();
   const lookups = useLookups();
-  const { registry, locations, unit } = lookups;
-  const updateSettings = useUpdateSettings();
-  const savedFilters = catalogue.settings.listFilters;
+  const { registry, locations, unitSystem } = lookups;
+  const { query, status } = useCableListState();
+  const updateList = useUpdateCableList();
+  const { isBusy, runAction } = useSubmitLock();
 
-  const [options] = useState(() => listFilterOptions(catalogue, savedFilters));
-  const [draft, setDraft] = useState(savedFilters);
-  const [rangeInput, setRangeInput] = useState(() => createLengthRangeInput(savedFilters, unit));
+  const [initialFilters] = useState(listFilters.filters);
+  const [options] = useState(() => listFilterOptions(catalogue, initialFilters));
+  const [draft, setDraft] = useState(initialFilters);
+  const [rangeInput, setRangeInput] = useState(() =>
+    createLengthRangeInput(initialFilters, unitSystem),
+  );
   const [isSearchCleared, setIsSearchCleared] = useState(false);
   const updateDraft = (changes: CableFilters): void =>
     setDraft((current) => ({ ...current, ...changes }));
 
-  const searchResults = useMemo(
-    () => getCableSearch(registry).searchCables(catalogue.cables, isSearchCleared ? "" : query),
-    [registry, catalogue.cables, isSearchCleared, query],
-  );
-  const parsedRange = parseLengthRange(rangeInput, unit);
-  const listFilters = normalizeFilters({ ...draft, ...(parsedRange.isValid && parsedRange.range) });
-  const resultCount = filterCables(searchResults, status, listFilters, lookups).length;
+  const parsedRange = parseLengthRange(rangeInput, unitSystem, draft);
+  const filters = normalizeFilters({ ...draft, ...(parsedRange.isValid && parsedRange.range) });
+  const resultCount = filterCables(
+    isSearchCleared ? catalogue.cables : matches,
+    status,
+    filters,
+    lookups,
+  ).length;
+  useSheetCloseGuard({
+    isDirty: !parsedRange.isValid || !isEqual(filters, initialFilters) || isSearchCleared,
+    isBusy,
+  });
 
   function clearDraft(): void {
     setDraft({});
-    setRangeInput(createLengthRangeInput({}, unit));
-    setIsSearchCleared(true);
+    setRangeInput(createLengthRangeInput({}, unitSystem));
+    setIsSearchCleared(query !== "");
   }
 
-  async function applyFilters(): Promise<void> {
-    if (!(await updateSettings({ listFilters }))) return;
-    if (isSearchCleared) onClearSearch();
+  function closeSheet(): void {
+    if (isSearchCleared) updateList({ query: "" });
     onClose();
   }
 
@@ -65,9 +75,13 @@ function FilterForm({ status, query, onClearSearch, onClose }: FilterSheetProps)
     <Button
       label={parsedRange.isValid ? `Show ${formatCount(resultCount, "cable")}` : "Show cables"}
       disabled={!parsedRange.isValid}
-      onPress={applyFilters}
+      isBusy={isBusy}
+      onPress={() =>
+        runAction({ perform: () => listFilters.saveFilters(filters), close: closeSheet })
+      }
     />
   );
+
   return (
     <SheetScrollContent
       title="Filters"

@@ -15,7 +15,7 @@ interface LengthRangeFieldProps {
 }
 
 export function LengthRangeField({ input, error, onChange }: LengthRangeFieldProps): ReactElement {
-  const [unit] = INPUT_UNITS[useLookups().unit];
+  const [unit] = INPUT_UNITS[useLookups().unitSystem];
 
   function renderBound(bound: keyof LengthRangeInput, label: string): ReactElement {
     return (

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import type { IconName } from "@/components/controls/Icon";
+import { runClosingAction } from "@/components/form/useSubmitLock";
 import { RowCard } from "@/components/list/Card";
 import { ListRow } from "@/components/list/ListRow";
 import { IconTile } from "@/components/list/Tile";
@@ -25,8 +26,8 @@ export function SortSheet({
 }): ReactElement {
   const updateSettings = useUpdateSettings();
 
-  async function selectSort(listSort: CableSort): Promise<void> {
-    if (await updateSettings({ listSort })) onClose();
+  function selectSort(listSort: CableSort): void {
+    runClosingAction({ perform: () => updateSettings({ listSort }), close: onClose });
   }
 
   return (

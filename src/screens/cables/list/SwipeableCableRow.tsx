@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from "react";
 import { type SwipeAction, SwipeRow } from "@/components/list/SwipeRow";
-import type { Cable, CableStatus } from "@/domain/cable/cable";
+import { type Cable, type CableStatus, isActiveCable } from "@/domain/cable/cable";
+import type { CableRequest } from "@/entities/cable/CableOverlay";
 import { CableRow } from "@/entities/cable/CableRow";
 import { FavouriteButton } from "@/entities/cable/FavouriteButton";
 
@@ -11,7 +12,7 @@ const SWIPE_ACTIONS: Record<CableStatus, SwipeAction> = {
 
 interface SwipeableCableRowProps {
   cable: Cable;
-  onSwipe: (cable: Cable) => void;
+  onSwipe: (request: CableRequest) => void;
 }
 
 /** Memoized, so that a write to one cable renders one row. */
@@ -20,13 +21,15 @@ export const SwipeableCableRow = memo(function SwipeableCableRow({
   onSwipe,
 }: SwipeableCableRowProps): ReactElement {
   const action = SWIPE_ACTIONS[cable.status];
+  const requestAction = (): void =>
+    onSwipe({ action: isActiveCable(cable) ? "retire" : "delete", cables: [cable] });
   return (
-    <SwipeRow recordId={cable.id} action={action} onTrigger={() => onSwipe(cable)}>
+    <SwipeRow recordId={cable.id} action={action} onTrigger={requestAction}>
       <CableRow
         cable={cable}
         accessory={<FavouriteButton cable={cable} />}
         accessibilityActions={[{ name: action.label, label: action.label }]}
-        onAccessibilityAction={() => onSwipe(cable)}
+        onAccessibilityAction={requestAction}
       />
     </SwipeRow>
   );

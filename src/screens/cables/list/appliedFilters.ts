@@ -17,7 +17,7 @@ export interface AppliedFilter {
 /** Returns one entry for each removable chip. */
 export function listAppliedFilters(
   filters: CableFilters,
-  { registry, locations, unit }: Lookups,
+  { registry, locations, unitSystem }: Lookups,
 ): AppliedFilter[] {
   function describeList<Value>(
     name: ListFilterName,
@@ -60,12 +60,12 @@ export function listAppliedFilters(
     ...describeScalar(
       "minLengthCm",
       filters.minLengthCm,
-      (lengthCm) => `From ${formatLength(lengthCm, unit)}`,
+      (lengthCm) => `From ${formatLength(lengthCm, unitSystem)}`,
     ),
     ...describeScalar(
       "maxLengthCm",
       filters.maxLengthCm,
-      (lengthCm) => `Up to ${formatLength(lengthCm, unit)}`,
+      (lengthCm) => `Up to ${formatLength(lengthCm, unitSystem)}`,
     ),
   ];
 }
