@@ -35,6 +35,11 @@ const devices = [
     hdmi: 1,
     "audio-3-5mm": 1,
   }),
+  createSampleDevice("macbook", "MacBook Air", "laptop", {
+    "usb-c": 2,
+    "magsafe-3": 1,
+    "audio-3-5mm": 1,
+  }),
   createSampleDevice("console", "Games console", "console", {
     hdmi: 1,
     rj45: 1,
@@ -42,7 +47,10 @@ const devices = [
     "usb-a": 3,
   }),
   createSampleDevice("camera", "Camera", "camera", { "micro-usb": 1, "micro-hdmi": 1 }),
-  createSampleDevice("tv", "Lounge TV", "other", { hdmi: 3, "usb-a": 2, toslink: 1 }),
+  createSampleDevice("tv", "Lounge TV", "display", { hdmi: 3, "usb-a": 2, toslink: 1, rj45: 1 }),
+  createSampleDevice("monitor", "Old monitor", "display", { dvi: 1 }),
+  createSampleDevice("charger", "Wall charger", "charger", { "usb-c": 2, "usb-a": 1 }),
+  createSampleDevice("speaker", "Speaker", "audio", { "audio-3-5mm": 1, "micro-usb": 1 }),
   createSampleDevice("router", "Router", "other", { rj45: 4, "dc-barrel": 1 }),
   createSampleDevice("lamp", "Desk lamp", "other", {}),
 ];
@@ -79,7 +87,7 @@ const cableSamples: CableSample[] = [
   {
     name: "Projector lead",
     endA: "usb-c",
-    endB: "hdmi",
+    endB: "displayport",
     lengthCm: 180,
     colour: "Grey",
     locationId: "work-bag",
@@ -190,6 +198,31 @@ const cableSamples: CableSample[] = [
     locationId: "spares",
     retiredReason: "given-away",
   },
+  { endA: "usb-c", endB: "hdmi-socket", lengthCm: 15, colour: "Grey", locationId: "work-bag" },
+  {
+    endA: "hdmi",
+    endB: "dvi",
+    lengthCm: 200,
+    colour: "Black",
+    condition: "faulty",
+    locationId: "spares",
+  },
+  {
+    name: "Old iPod lead",
+    endA: "usb-a",
+    endB: "apple-30-pin",
+    lengthCm: 100,
+    colour: "Black",
+    purpose: "Kitchen dock",
+    locationId: "drawer-2",
+  },
+  ...Array<CableSample>(3).fill({
+    endA: "rj45",
+    endB: "rj45",
+    lengthCm: 200,
+    colour: "Yellow",
+    locationId: "spares",
+  }),
 ];
 
 /** A small household's catalogue, for screenshots and for trying the app. */

@@ -1,6 +1,7 @@
 import { CONDITIONS, RETIRE_REASONS } from "@/domain/cable/cable";
 import type { CatalogueSnapshot } from "@/domain/catalogue";
-import { COMMON_CONNECTOR_PAIRS } from "@/domain/compatibility/commonConnectorPairs";
+import { CONNECTION_RULES } from "@/domain/compatibility/connectionRules";
+import { BUILT_IN_CONNECTORS } from "@/domain/connector/builtInConnectors";
 import type { ConnectorPair } from "@/domain/connector/connector";
 import { getConnectorRegistry } from "@/domain/connector/connectorRegistry";
 import { DEVICE_KINDS } from "@/domain/device/device";
@@ -19,6 +20,12 @@ const FREQUENT_PAIRS: readonly ConnectorPair[] = [
   ["rj45", "rj45"],
   ["iec-c13", "mains-uk"],
 ];
+const OTHER_PAIRS = CONNECTION_RULES.flatMap(({ source, target }) =>
+  source.ends.flatMap((endA) => target.ends.map((endB): ConnectorPair => [endA, endB])),
+);
+const ADAPTER_PAIRS = BUILT_IN_CONNECTORS.filter((connector) => connector.accepts).map(
+  ({ key }): ConnectorPair => ["usb-c", key],
+);
 const FREQUENT_PORTS = { "usb-c": 2, "usb-a": 2, hdmi: 1 };
 const LOCATIONS_PER_ROOM = 10;
 
@@ -39,6 +46,7 @@ export function generateCatalogue(cableCount: number, seed = 1): CatalogueSnapsh
   const pickWords = (count: number): string =>
     Array.from({ length: count }, () => pickItem(WORDS)).join(" ");
   const registry = getConnectorRegistry([]);
+  const rarePairs = [...OTHER_PAIRS, ...ADAPTER_PAIRS];
 
   const locations = Array.from({ length: Math.min(300, Math.ceil(cableCount / 5)) }, (_, index) => {
     const roomIndex = index - (index % LOCATIONS_PER_ROOM);
@@ -48,14 +56,14 @@ export function generateCatalogue(cableCount: number, seed = 1): CatalogueSnapsh
   });
 
   const devices = Array.from({ length: Math.min(200, Math.ceil(cableCount / 5)) }, (_, index) => {
-    const [firstPort, secondPort] = pickItem(COMMON_CONNECTOR_PAIRS);
+    const [firstPort, secondPort] = pickItem(OTHER_PAIRS);
     const portCounts = { ...(index % 4 < 2 && FREQUENT_PORTS), [firstPort]: 1, [secondPort]: 1 };
     const kind = DEVICE_KINDS[index % DEVICE_KINDS.length] ?? "other";
     return createSampleDevice(`device-${index}`, `Device ${index + 1}`, kind, portCounts);
   });
 
   const cables = Array.from({ length: cableCount }, (_, index) => {
-    const [endA, endB] = pickItem(getRandom() < 0.5 ? FREQUENT_PAIRS : COMMON_CONNECTOR_PAIRS);
+    const [endA, endB] = pickItem(getRandom() < 0.5 ? FREQUENT_PAIRS : rarePairs);
     const sample = {
       endA,
       endB,

@@ -69,11 +69,23 @@ test("a recorded cable is found between two devices, also after a reload", async
   await pressButton(page, "Save");
   await openTab(page, "Devices");
   await addDevice(page, "Work laptop", "Laptop", "USB-C");
-  await addDevice(page, "Lounge TV", "Other", "HDMI");
+  await addDevice(page, "Lounge TV", "Screen", "HDMI");
 
   await expectCableBetweenLaptopAndTv(page);
   await page.goto("/devices");
   await expectCableBetweenLaptopAndTv(page);
+});
+
+test("the check finds the dongle and the cable for a laptop and a TV", async ({ page }) => {
+  await page.goto("/devices?sample=demo");
+  await pressButton(page, /^MacBook Air/);
+
+  await openSheet(page, "Connect to another device");
+  await chooseOption(page, "Lounge TV, Picture: with an adapter");
+
+  await expect(getText(page, "You have an adapter and a cable for picture")).toBeVisible();
+  await expect(getControl(page, "button", /^USB-C to HDMI socket/)).toContainText("Work bag");
+  await expect(getControl(page, "button", /^HDMI TV/)).toContainText("Living room › TV unit");
 });
 
 test("a port tile scrolls to its section", async ({ page }) => {

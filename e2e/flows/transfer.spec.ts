@@ -30,5 +30,5 @@ test("export, erase and import give back the same catalogue", async ({ page }) =
 
   expect(parseWithoutTime(await exportCatalogue(page))).toEqual(parseWithoutTime(exportedContent));
   await pressButton(page, "Back");
-  await expect(getText(page, "17 cables across 8 devices")).toBeVisible();
+  await expect(getText(page, "23 cables across 12 devices")).toBeVisible();
 });

@@ -1,10 +1,6 @@
 import { getConnectorRegistry } from "@/domain/connector/connectorRegistry";
-import {
-  applyDeviceFields,
-  createDeviceFormSchema,
-  type Device,
-  type DeviceFields,
-} from "@/domain/device/device";
+import { applyDeviceFields, type Device, type DeviceFields } from "@/domain/device/device";
+import { createDeviceFormSchema } from "@/domain/device/deviceForm";
 import { findRecord } from "@/domain/record";
 import { UserError } from "@/domain/userError";
 import {

@@ -240,3 +240,11 @@ describe("a retired cable", () => {
     expect(screen).toHavePathname("/");
   });
 });
+
+it("names an end that fits no device although the other end fits", async () => {
+  await openCard(buildCable({ endA: "usb-a", endB: "apple-30-pin" }), {
+    devices: [buildDevice(["usb-a"])],
+  });
+
+  expectText("The Apple 30-pin end fits none of your devices");
+});

@@ -94,6 +94,33 @@ describe("the form", () => {
     expectText(expectedMessage);
   });
 
+  it("asks for a kind instead of assuming one", async () => {
+    await renderApp("/devices/new");
+    await typeText("Name", "Lounge TV");
+
+    await pressButton("Save");
+
+    expectText("Choose a kind");
+  });
+
+  it("offers no mains plug as a port", async () => {
+    await renderApp("/devices/new");
+    await pressButton("Add port");
+
+    await typeText("Search connectors", "mains");
+
+    expectText("No connectors match");
+  });
+
+  it("keeps a stored mains port through an edit", async () => {
+    const device = buildDevice(["mains-uk"]);
+    const { repository } = await renderApp(`/devices/${device.id}/edit`, { devices: [device] });
+
+    await pressButton("Save");
+
+    expect(repository.getSnapshot().devices[0].ports).toEqual(device.ports);
+  });
+
   it("asks before discarding an added port", async () => {
     await renderApp("/devices/new");
     await pressButton("Add USB-C port");
@@ -142,4 +169,13 @@ it("changes only updatedAt when a device is saved unedited", async () => {
   await pressButton("Save");
 
   expect(repository.getSnapshot().devices).toEqual([{ ...device, updatedAt: CURRENT_TIME }]);
+});
+
+it("flags the ports that have only faulty cables", async () => {
+  await renderApp("/devices", {
+    cables: [buildCable({ condition: "faulty" })],
+    devices: [buildDevice(["usb-c"])],
+  });
+
+  expectButton("Work laptop, 1 port, 1 with only faulty cables");
 });

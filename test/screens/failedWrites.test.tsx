@@ -106,7 +106,10 @@ const WRITES = [
     name: "saving a device",
     url: "/devices/new",
     toast: "Couldn’t save the device",
-    prepare: () => typeText("Name", "Pixel"),
+    async prepare() {
+      await typeText("Name", "Pixel");
+      await chooseOption("Phone");
+    },
     trigger: () => pressButton("Save"),
     expectInput: expectValue("Name", "Pixel"),
   },

@@ -7,7 +7,7 @@ interface IconChoiceGridProps<Value extends string> {
   options: readonly Value[];
   display: Record<Value, { label: string; icon: IconName }>;
   columnCount: number;
-  value: Value;
+  value: Value | null;
   onChange: (value: Value) => void;
 }
 

@@ -25,9 +25,9 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
 }
 
 /** A card of a few fixed rows, separated by dividers. */
-export function RowCard({ children }: { children: ReactNode }): ReactElement {
+export function RowCard({ style, children }: Pick<ViewProps, "style" | "children">): ReactElement {
   return (
-    <Card style={styles.rowCard}>
+    <Card style={[styles.rowCard, style]}>
       {Children.map(Children.toArray(children), (row, index) => (
         <View style={index > 0 && styles.divider}>{row}</View>
       ))}

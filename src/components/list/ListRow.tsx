@@ -56,7 +56,7 @@ export function ListRow({
   const blockSecondTap = useDoubleTapGuard();
 
   return (
-    <View style={styles.row}>
+    <View>
       <Pressable
         role={isSelected === undefined ? "button" : "radio"}
         aria-label={label}
@@ -96,7 +96,6 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { backgroundColor: palette.surface },
   content: {
     flexDirection: "row",
     alignItems: "center",

@@ -35,6 +35,7 @@ export function SwipeRow({ recordId, action, onTrigger, children }: SwipeRowProp
     <ReanimatedSwipeable
       ref={swipeableRef}
       overshootRight={false}
+      childrenContainerStyle={styles.row}
       onSwipeableWillOpen={onTrigger}
       onSwipeableOpen={() => swipeableRef.current?.close()}
       renderRightActions={() => (
@@ -53,6 +54,7 @@ export function SwipeRow({ recordId, action, onTrigger, children }: SwipeRowProp
 }
 
 const styles = StyleSheet.create({
+  row: { backgroundColor: palette.surface },
   action: {
     width: sizes.swipeAction,
     alignItems: "center",

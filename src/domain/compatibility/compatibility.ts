@@ -1,22 +1,32 @@
-import { sumBy } from "es-toolkit";
+import { uniq } from "es-toolkit";
 import { type Cable, hasConnector, isActiveCable } from "@/domain/cable/cable";
+import type { CatalogueRecords } from "@/domain/catalogue";
 import type { ConnectorKey } from "@/domain/connector/connector";
 import type { ConnectorRegistry } from "@/domain/connector/connectorRegistry";
 import { countPorts, type Device, type Port } from "@/domain/device/device";
 import { getCableEndIndex } from "./cableEndIndex";
+import { countWorkingCables, type FitGroup } from "./fitRows";
+
+/** A working cable, only faulty cables, or no cable. */
+export type PortStatus = "working" | "faulty" | "none";
 
 export interface PortMatch {
   port: Port;
-  /** The fitting cables, grouped by the end that is not in the port. */
-  groups: { otherEnd: ConnectorKey; cables: readonly Cable[] }[];
-  cableCount: number;
-  hasOnlyFaultyCables: boolean;
+  status: PortStatus;
+  /** The pair of each group is the port's connector, then the other end. */
+  groups: FitGroup[];
 }
 
 export interface DeviceMatch {
   device: Device;
   /** The connectors of the device's ports that the cable fits. */
   connectors: ConnectorKey[];
+}
+
+export function getPortStatus(cables: readonly Cable[], connector: ConnectorKey): PortStatus {
+  const groups = getCableEndIndex(cables).get(connector);
+  if (!groups) return "none";
+  return countWorkingCables([...groups.values()]) > 0 ? "working" : "faulty";
 }
 
 /** Returns the active cables that fit each port of `device`. */
@@ -26,22 +36,25 @@ export function findCompatibleCables(
   registry: ConnectorRegistry,
 ): PortMatch[] {
   const index = getCableEndIndex(cables);
+
   return device.ports.map((port) => {
-    const groups = Array.from(index.get(port.connector) ?? [], ([otherEnd, groupCables]) => ({
-      otherEnd,
-      cables: groupCables,
-    })).sort((first, second) => registry.compareKeys(first.otherEnd, second.otherEnd));
-    const cableCount = sumBy(groups, (group) => group.cables.length);
-    const hasOnlyFaultyCables =
-      cableCount > 0 &&
-      groups.every((group) => group.cables.every((cable) => cable.condition === "faulty"));
-    return { port, groups, cableCount, hasOnlyFaultyCables };
+    const groups = [...(index.get(port.connector) ?? [])]
+      .sort(([firstEnd], [secondEnd]) => registry.compareKeys(firstEnd, secondEnd))
+      .map(
+        ([otherEnd, pairCables]): FitGroup => ({ pair: [port.connector, otherEnd], ...pairCables }),
+      );
+    return { port, status: getPortStatus(cables, port.connector), groups };
   });
 }
 
-export function countPortsWithoutCable(cables: readonly Cable[], device: Device): number {
-  const index = getCableEndIndex(cables);
-  return countPorts(device.ports.filter((port) => !index.has(port.connector)));
+export function countPortsWithStatus(
+  cables: readonly Cable[],
+  device: Device,
+  status: PortStatus,
+): number {
+  return countPorts(
+    device.ports.filter((port) => getPortStatus(cables, port.connector) === status),
+  );
 }
 
 /** Returns the devices with a port that `cable` fits. A retired cable fits none. */
@@ -57,20 +70,15 @@ export function findCompatibleDevices(cable: Cable, devices: readonly Device[]):
     .filter((match) => match.connectors.length > 0);
 }
 
-/** Returns the ends of `cable` that could be in a port but occur in none of `matches`. */
+/** Returns the port-type `ends` that fit neither a device nor the socket of an active adapter. */
 export function findUnmatchedEnds(
-  cable: Cable,
-  matches: readonly DeviceMatch[],
+  ends: readonly ConnectorKey[],
+  { cables, devices }: Pick<CatalogueRecords, "cables" | "devices">,
   registry: ConnectorRegistry,
 ): ConnectorKey[] {
-  return [...new Set([cable.endA, cable.endB])].filter(
-    (end) =>
-      registry.getConnector(end).isPortType &&
-      !matches.some((match) => match.connectors.includes(end)),
-  );
-}
-
-/** One key covers DC barrel plugs of every size and voltage, so a match needs a warning. */
-export function needsPowerCheck(connectors: readonly ConnectorKey[]): boolean {
-  return connectors.includes("dc-barrel");
+  const matchedEnds = new Set([
+    ...devices.flatMap((device) => device.ports.map((port) => port.connector)),
+    ...[...getCableEndIndex(cables).keys()].map((end) => registry.getConnector(end).accepts),
+  ]);
+  return uniq(ends).filter((end) => registry.getConnector(end).isPortType && !matchedEnds.has(end));
 }

@@ -39,8 +39,13 @@ export interface ConnectorDefinition extends ConnectorFields {
   key: ConnectorKey;
   builtIn: boolean;
   defaultCategory: Category;
+  /** Other names for the connector itself. */
   aliases: readonly string[];
-  /** False for an end that no device has as a port, such as the socket of an extension lead. */
+  /** Ratings, devices and uses that only suggest the connector. Cable search ignores them. */
+  pickerKeywords: readonly string[];
+  /** For a socket, the plug that it takes. */
+  accepts?: ConnectorKey;
+  /** False for an end that is not offered as a port, such as a socket or a mains plug. */
   isPortType: boolean;
 }
 

@@ -30,7 +30,7 @@ const CUSTOM_DEFAULT_CATEGORIES: Record<ConnectorFamily, Category> = {
 
 function createCustomDefinition(connector: CustomConnector): ConnectorDefinition {
   const defaultCategory = CUSTOM_DEFAULT_CATEGORIES[connector.family];
-  return { ...connector, defaultCategory, aliases: [], isPortType: true };
+  return { ...connector, defaultCategory, aliases: [], pickerKeywords: [], isPortType: true };
 }
 
 // A screen in the background can render a record after its custom connector was erased.

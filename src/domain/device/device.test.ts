@@ -1,5 +1,6 @@
 import { buildDevice, TIMESTAMP } from "../../../test/support/builders";
-import { addPort, applyDeviceFields, createDeviceFormSchema, removePort } from "./device";
+import { addPort, applyDeviceFields, removePort } from "./device";
+import { createDeviceFormSchema } from "./deviceForm";
 
 function isNameAccepted(name, devices, editedId) {
   return createDeviceFormSchema(devices, editedId).safeParse({

@@ -3,16 +3,18 @@ import { z } from "zod";
 import { groupItems } from "@/domain/collections";
 import type { ConnectorKey } from "@/domain/connector/connector";
 import { idSchema, MAX_NOTES_LENGTH, type RecordStamp, timestampSchema } from "@/domain/record";
-import { createNameSchema, createTextSchema, normalizeName } from "@/domain/text";
+import { createNameSchema, createTextSchema } from "@/domain/text";
 
 export const DEVICE_KINDS = [
   "phone",
   "laptop",
   "tablet",
+  "desktop",
+  "display",
   "console",
   "camera",
-  "desktop",
   "audio",
+  "charger",
   "other",
 ] as const;
 export type DeviceKind = (typeof DEVICE_KINDS)[number];
@@ -51,27 +53,10 @@ export interface Device extends DeviceRecord {
   ports: Port[];
 }
 
-const deviceFieldsSchema = deviceRecordSchema
+export const deviceFieldsSchema = deviceRecordSchema
   .pick({ name: true, kind: true, notes: true })
   .extend({ ports: z.array(portFieldsSchema) });
 export type DeviceFields = z.infer<typeof deviceFieldsSchema>;
-
-/** `editedId` is the device being edited, whose own name is no duplicate. */
-export function createDeviceFormSchema(
-  devices: readonly Device[],
-  editedId?: string,
-): z.ZodType<DeviceFields, DeviceFields> {
-  const isUnique = (name: string): boolean =>
-    devices.every(
-      (other) => other.id === editedId || normalizeName(other.name) !== normalizeName(name),
-    );
-  return deviceFieldsSchema.extend({
-    name: deviceFieldsSchema.shape.name.refine(
-      isUnique,
-      "You already have a device with this name",
-    ),
-  });
-}
 
 export function countPorts(ports: readonly PortFields[]): number {
   return sumBy(ports, (port) => port.count);

@@ -126,6 +126,7 @@ it("refuses an oversized file for its size, before parsing it", () => {
 it.each([
   ["a custom connector with a built-in label", "connectors", 0, { label: "Surface Connect" }],
   ["two connectors with one label", "connectors", 1, { key: "custom-second" }],
+
   ["two devices with one name", "devices", 1, { id: "second" }],
 ])("accepts %s, which a stored catalogue can hold", (_subject, table, index, changes) => {
   expect(parseWithChange(table, index, changes).snapshot[table][index]).toMatchObject(changes);
@@ -147,4 +148,10 @@ it("imports the export of 5,150 cables with full CJK notes", () => {
   const { content } = createExportFile(buildCatalogue({ cables }), new Date());
 
   expect(parseImportFile(encodeText(content)).snapshot.cables).toHaveLength(5150);
+});
+
+it("accepts a mains plug as a port, which a stored device can have", () => {
+  const { snapshot: imported } = parseWithChange("ports", 0, { connector: "mains-uk" });
+
+  expect(imported.devices[0].ports[0].connector).toBe("mains-uk");
 });

@@ -82,8 +82,8 @@ export function assertIntegrity({
     deviceId: ({ deviceId }) => !deviceIds.has(deviceId) && "This device isn’t in the file",
     connector: (port) => {
       if (!registry.hasConnector(port.connector)) return UNKNOWN_CONNECTOR_MESSAGE;
-      if (!registry.getConnector(port.connector).isPortType)
-        return "This connector can’t be a port";
+      // Not `isPortType`: stored devices can have mains plugs as ports.
+      if (registry.getConnector(port.connector).accepts) return "This connector can’t be a port";
       return checkUniquePort(port);
     },
   });

@@ -1,10 +1,16 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Note } from "@/components/screen/Note";
+import type { PairWarning } from "@/domain/compatibility/pairWarnings";
 import { spacing } from "@/theme/tokens";
 
-export function PowerWarning(): ReactElement {
-  return <Note tone="warning" text="Check the size, voltage and polarity" />;
+const WARNING_TEXTS: Record<PairWarning, string> = {
+  damage: "Don’t connect these: it can damage them",
+  power: "Check the size, voltage and polarity",
+};
+
+export function WarningNote({ warning }: { warning: PairWarning }): ReactElement {
+  return <Note tone="warning" text={WARNING_TEXTS[warning]} />;
 }
 
 /** Ends a list of compatibility results. */
@@ -15,7 +21,7 @@ export function FitFootnote({
 }): ReactElement {
   return (
     <View style={styles.footnote}>
-      {hasPowerWarning && <PowerWarning />}
+      {hasPowerWarning && <WarningNote warning="power" />}
       <Note text="These plugs fit. Speed, picture and charging also depend on the cable and the device." />
     </View>
   );

@@ -1,35 +1,25 @@
-import { type ReactElement, type Ref, useMemo } from "react";
+import type { ReactElement, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/controls/AppText";
 import { TextButton } from "@/components/controls/TextButton";
-import {
-  type ListSection,
-  SectionedList,
-  type SectionedListHandle,
-} from "@/components/list/SectionedList";
+import { SectionedList, type SectionedListHandle } from "@/components/list/SectionedList";
 import { SectionHeader } from "@/components/list/SectionHeader";
 import { MissingNotice, Note } from "@/components/screen/Note";
 import { useLookups } from "@/data/lookups";
-import type { Cable } from "@/domain/cable/cable";
-import { needsPowerCheck, type PortMatch } from "@/domain/compatibility/compatibility";
-import type { ConnectorKey } from "@/domain/connector/connector";
+import type { PortMatch } from "@/domain/compatibility/compatibility";
+import { countWorkingCables, listFitRows } from "@/domain/compatibility/fitRows";
+import { needsPowerCheck } from "@/domain/compatibility/pairWarnings";
 import { formatCount, formatInteger } from "@/domain/format";
-import { CableRow } from "@/entities/cable/CableRow";
 import { openCableForm } from "@/entities/cable/cableNavigation";
 import { ConnectorGlyph } from "@/entities/connector/ConnectorGlyph";
 import { spacing } from "@/theme/tokens";
-import { FitFootnote, PowerWarning } from "./FitFootnote";
-
-/** The first cable of each group carries the group's `otherEnd`. */
-interface PortRow {
-  cable: Cable;
-  otherEnd: ConnectorKey | undefined;
-}
+import { FitCableRow } from "./FitCableRow";
+import { FitFootnote, WarningNote } from "./FitFootnote";
 
 function PortHeader({ match }: { match: PortMatch }): ReactElement {
-  const { port, cableCount, hasOnlyFaultyCables } = match;
+  const { port, status, groups } = match;
   const { label } = useLookups().registry.getConnector(port.connector);
-  const hasPowerWarning = cableCount > 0 && needsPowerCheck([port.connector]);
+  const hasPowerWarning = status !== "none" && needsPowerCheck([port.connector]);
   return (
     <View>
       <SectionHeader
@@ -37,20 +27,20 @@ function PortHeader({ match }: { match: PortMatch }): ReactElement {
         detail={port.count > 1 ? `× ${formatInteger(port.count)}` : undefined}
         leading={<ConnectorGlyph connectorKey={port.connector} size={28} tone="accent" />}
         trailing={
-          cableCount > 0 && (
+          status === "working" && (
             <AppText variant="caption" tone="muted">
-              {formatCount(cableCount, "cable")}
+              {formatCount(countWorkingCables(groups), "cable")}
             </AppText>
           )
         }
       />
-      {(hasOnlyFaultyCables || hasPowerWarning) && (
+      {(status === "faulty" || hasPowerWarning) && (
         <View style={styles.warnings}>
-          {hasOnlyFaultyCables && <Note tone="warning" text="Only faulty cables" />}
-          {hasPowerWarning && <PowerWarning />}
+          {status === "faulty" && <Note tone="warning" text="Only faulty cables" />}
+          {hasPowerWarning && <WarningNote warning="power" />}
         </View>
       )}
-      {cableCount === 0 && (
+      {status === "none" && (
         <MissingNotice
           text="No cable owned"
           action={
@@ -66,27 +56,6 @@ function PortHeader({ match }: { match: PortMatch }): ReactElement {
   );
 }
 
-function PortCableRow({ cable, otherEnd }: PortRow): ReactElement {
-  const { registry } = useLookups();
-  return (
-    <>
-      {otherEnd !== undefined && (
-        <AppText variant="small" tone="muted" role="heading" style={styles.groupLabel}>
-          To {registry.getConnector(otherEnd).label}
-        </AppText>
-      )}
-      <CableRow cable={cable} />
-    </>
-  );
-}
-
-function buildSection(match: PortMatch): ListSection<PortRow> {
-  const rows = match.groups.flatMap(({ otherEnd, cables }) =>
-    cables.map((cable, index) => ({ cable, otherEnd: index === 0 ? otherEnd : undefined })),
-  );
-  return { key: match.port.connector, header: <PortHeader match={match} />, rows };
-}
-
 interface PortResultsProps {
   matches: readonly PortMatch[];
   header: ReactElement;
@@ -97,13 +66,20 @@ interface PortResultsProps {
 
 /** The ports of one device, each with the cables that fit it. */
 export function PortResults({ matches, ...listProps }: PortResultsProps): ReactElement {
-  const sections = useMemo(() => matches.map(buildSection), [matches]);
+  const { registry } = useLookups();
+  const sections = matches.map((match) => ({
+    key: match.port.connector,
+    header: <PortHeader match={match} />,
+    rows: listFitRows(match.groups),
+  }));
   return (
     <SectionedList
       sections={sections}
       getRowKey={(row) => row.cable.id}
-      renderRow={(row) => <PortCableRow {...row} />}
-      footer={matches.some((match) => match.cableCount > 0) ? <FitFootnote /> : undefined}
+      renderRow={(row) => (
+        <FitCableRow row={row} caption={`To ${registry.getConnector(row.pair[1]).label}`} />
+      )}
+      footer={matches.some((match) => match.status !== "none") ? <FitFootnote /> : undefined}
       {...listProps}
     />
   );
@@ -111,5 +87,4 @@ export function PortResults({ matches, ...listProps }: PortResultsProps): ReactE
 
 const styles = StyleSheet.create({
   warnings: { gap: spacing.xs, paddingBottom: spacing.md },
-  groupLabel: { paddingHorizontal: spacing.md + 2, paddingTop: spacing.md - 2 },
 });

@@ -1,28 +1,23 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { RowCard } from "@/components/list/Card";
 import { SectionedList } from "@/components/list/SectionedList";
 import { SectionHeader } from "@/components/list/SectionHeader";
 import { EmptyScreenView } from "@/components/screen/EmptyView";
-import { MissingNotice } from "@/components/screen/Note";
 import { useBottomPadding } from "@/components/screen/Screen";
 import { useCatalogue } from "@/data/catalogueQuery";
-import { useLookups } from "@/data/lookups";
 import type { Cable } from "@/domain/cable/cable";
-import {
-  findCompatibleDevices,
-  findUnmatchedEnds,
-  needsPowerCheck,
-} from "@/domain/compatibility/compatibility";
+import { findCompatibleDevices } from "@/domain/compatibility/compatibility";
+import { needsPowerCheck } from "@/domain/compatibility/pairWarnings";
 import { formatCount } from "@/domain/format";
 import { CablePickerSheet } from "@/entities/cable/CablePickerSheet";
 import { CableRow } from "@/entities/cable/CableRow";
 import { CableIllustration } from "@/entities/cable/CableThumbnail";
 import { DeviceMatchRow } from "@/entities/compatibility/DeviceMatchRow";
 import { FitFootnote } from "@/entities/compatibility/FitFootnote";
-import { spacing } from "@/theme/tokens";
+import { UnmatchedEndNotices } from "@/entities/compatibility/UnmatchedEndNotices";
 
 function CableMatches({
   cable,
@@ -32,13 +27,9 @@ function CableMatches({
   onPickCable: () => void;
 }): ReactElement {
   const { devices } = useCatalogue();
-  const { registry } = useLookups();
+
   const bottomPadding = useBottomPadding();
   const matches = findCompatibleDevices(cable, devices);
-  const notices = findUnmatchedEnds(cable, matches, registry).map(
-    (end) => `The ${registry.getConnector(end).label} end fits none of your devices`,
-  );
-  if (matches.length === 0 && notices.length === 0) notices.push("Neither end plugs into a device");
 
   const header = (
     <View>
@@ -46,11 +37,7 @@ function CableMatches({
         <CableRow cable={cable} actionText="Change" onPress={onPickCable} />
       </RowCard>
       <SectionHeader title="Fits" detail={formatCount(matches.length, "device")} />
-      {notices.map((text) => (
-        <View key={text} style={styles.notice}>
-          <MissingNotice text={text} />
-        </View>
-      ))}
+      <UnmatchedEndNotices cable={cable} matches={matches} />
     </View>
   );
   return (
@@ -103,7 +90,3 @@ export function CableCheck({ cable }: { cable: Cable | undefined }): ReactElemen
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { paddingBottom: spacing.md },
-});

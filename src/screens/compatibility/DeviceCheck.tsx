@@ -1,20 +1,20 @@
 import { router } from "expo-router";
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { Button } from "@/components/controls/Button";
 import { EmptyView } from "@/components/screen/EmptyView";
 import { useBottomPadding } from "@/components/screen/Screen";
 import { ScrollContent } from "@/components/screen/ScrollContent";
 import { useCatalogue } from "@/data/catalogueQuery";
 import { useLookups } from "@/data/lookups";
-import { countLinkingCables, findLinkingCables } from "@/domain/compatibility/deviceLinks";
+import { checkConnection } from "@/domain/compatibility/connectionCheck";
 import type { Device } from "@/domain/device/device";
-import { DevicePickerSheet } from "@/entities/compatibility/DevicePickerSheet";
+import { ConnectToSheet } from "@/entities/compatibility/ConnectToSheet";
 import { NoPortsView } from "@/entities/compatibility/NoPortsView";
 import { PortResults } from "@/entities/compatibility/PortResults";
 import { usePortMatches } from "@/entities/compatibility/usePortMatches";
+import { DevicePickerSheet } from "@/entities/device/DevicePickerSheet";
+import { ConnectionResults } from "./ConnectionResults";
 import { DevicePairCard } from "./DevicePairCard";
-import { LinkResults } from "./LinkResults";
-import { LinkSuggestions } from "./LinkSuggestions";
 
 function SingleDeviceResults({
   device,
@@ -39,14 +39,11 @@ interface DeviceCheckProps {
 
 /** The "By device" mode: the cables for one device, or those that link two. */
 export function DeviceCheck({ firstDevice, secondDevice }: DeviceCheckProps): ReactElement {
-  const { cables } = useCatalogue();
+  const { cables, devices } = useCatalogue();
   const { registry } = useLookups();
   const [openPicker, setOpenPicker] = useState<"first" | "second" | null>(null);
-  const links = useMemo(
-    () =>
-      firstDevice && secondDevice && findLinkingCables(cables, firstDevice, secondDevice, registry),
-    [cables, firstDevice, secondDevice, registry],
-  );
+  const check =
+    firstDevice && secondDevice && checkConnection(cables, [firstDevice, secondDevice], registry);
 
   function selectDevices(first: Device | undefined, second: Device | undefined): void {
     setOpenPicker(null);
@@ -57,7 +54,7 @@ export function DeviceCheck({ firstDevice, secondDevice }: DeviceCheckProps): Re
     <DevicePairCard
       firstDevice={firstDevice}
       secondDevice={secondDevice}
-      cableCount={links && countLinkingCables(links)}
+      check={check}
       onPickFirst={() => setOpenPicker("first")}
       onPickSecond={() => setOpenPicker("second")}
       onClearSecond={() => selectDevices(firstDevice, undefined)}
@@ -86,15 +83,13 @@ export function DeviceCheck({ firstDevice, secondDevice }: DeviceCheckProps): Re
         </ScrollContent>
       );
     }
-    if (!secondDevice || !links)
-      return <SingleDeviceResults device={firstDevice} header={header} />;
-    if (links.length > 0) return <LinkResults links={links} header={header} />;
+    if (!check) return <SingleDeviceResults device={firstDevice} header={header} />;
+    // A new pair starts at the top of its results.
     return (
-      <LinkSuggestions
-        firstDevice={firstDevice}
-        secondDevice={secondDevice}
+      <ConnectionResults
+        key={`${firstDevice.id}/${secondDevice?.id}`}
+        check={check}
         header={header}
-        onPickSecond={() => setOpenPicker("second")}
       />
     );
   }
@@ -104,6 +99,8 @@ export function DeviceCheck({ firstDevice, secondDevice }: DeviceCheckProps): Re
       {renderResults()}
       {openPicker === "first" && (
         <DevicePickerSheet
+          title="Choose a device"
+          devices={devices}
           selectedId={firstDevice?.id}
           // Choosing the second device as the first swaps the two.
           onSelect={(device) =>
@@ -112,8 +109,8 @@ export function DeviceCheck({ firstDevice, secondDevice }: DeviceCheckProps): Re
           onClose={() => setOpenPicker(null)}
         />
       )}
-      {openPicker === "second" && (
-        <DevicePickerSheet
+      {openPicker === "second" && firstDevice && (
+        <ConnectToSheet
           firstDevice={firstDevice}
           selectedId={secondDevice?.id}
           onSelect={(device) => selectDevices(firstDevice, device)}

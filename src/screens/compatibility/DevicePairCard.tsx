@@ -4,77 +4,28 @@ import Svg, { Line } from "react-native-svg";
 import { AppText } from "@/components/controls/AppText";
 import { Icon } from "@/components/controls/Icon";
 import { IconButton } from "@/components/controls/IconButton";
-import { Touchable } from "@/components/controls/Touchable";
+import { useAnnouncement } from "@/components/controls/useAnnouncement";
 import { Card } from "@/components/list/Card";
-import { countPorts, type Device } from "@/domain/device/device";
-import { formatCount, formatInteger } from "@/domain/format";
-import { DEVICE_KIND_DISPLAY } from "@/entities/device/deviceKinds";
+import { type ConnectionCheck, isServed } from "@/domain/compatibility/connectionCheck";
+import type { Device } from "@/domain/device/device";
+import { describePurpose } from "@/entities/compatibility/describePurpose";
 import { cornerRadius, palette, spacing } from "@/theme/tokens";
+import { DeviceSlot, SLOT_TILE_SIZE } from "./DeviceSlot";
 
-const TILE_SIZE = 64;
+const LINK_WIDTH = 72;
 
-interface DeviceSlotProps {
-  /** The accessible name of the slot. */
-  label: string;
-  device: Device | undefined;
-  emptyText: string;
-  emptyCaption: string;
-  /** Undefined while the slot cannot be chosen. */
-  onPress: (() => void) | undefined;
-}
+/** The line between the two devices. The verdict below says the same in words. */
+function LinkIndicator({ check }: { check: ConnectionCheck | undefined }): ReactElement {
+  const mainPurpose = check?.purposes[0];
+  const isLinked = mainPurpose !== undefined && isServed(mainPurpose);
 
-function DeviceSlot({
-  label,
-  device,
-  emptyText,
-  emptyCaption,
-  onPress,
-}: DeviceSlotProps): ReactElement {
-  const emptyTone = onPress ? "accent" : "muted";
-  return (
-    <Touchable
-      label={`${label}, ${device?.name ?? "not chosen"}`}
-      disabled={!onPress}
-      onPress={() => onPress?.()}
-      style={styles.slot}
-    >
-      <View
-        style={[styles.tile, !device && [styles.emptyTile, { borderColor: palette[emptyTone] }]]}
-      >
-        <Icon
-          name={device ? DEVICE_KIND_DISPLAY[device.kind].icon : "add"}
-          size={30}
-          tone={device ? "primary" : emptyTone}
-        />
-      </View>
-      <View style={styles.nameLine}>
-        <AppText
-          variant="rowTitle"
-          tone={device ? "primary" : emptyTone}
-          align="center"
-          numberOfLines={3}
-        >
-          {device?.name ?? emptyText}
-        </AppText>
-        {device && <Icon name="chevron-down" size={16} tone="muted" />}
-      </View>
-      <AppText variant="caption" tone="muted" align="center">
-        {device ? formatCount(countPorts(device.ports), "port") : emptyCaption}
-      </AppText>
-    </Touchable>
-  );
-}
-
-/** The line between the two devices, with the number of linking cables once both are chosen. */
-function LinkIndicator({ cableCount }: { cableCount: number | undefined }): ReactElement {
-  const isLinked = cableCount !== undefined && cableCount > 0;
   return (
     <View style={styles.link}>
-      <Svg width={72} height={4} style={styles.linkLine} aria-hidden>
+      <Svg width={LINK_WIDTH} height={4} style={styles.linkLine} aria-hidden>
         <Line
           x1={2}
           y1={2}
-          x2={70}
+          x2={LINK_WIDTH - 2}
           y2={2}
           stroke={isLinked ? palette.accent : palette.borderStrong}
           strokeWidth={3}
@@ -82,21 +33,28 @@ function LinkIndicator({ cableCount }: { cableCount: number | undefined }): Reac
           strokeDasharray={isLinked ? undefined : [3, 7]}
         />
       </Svg>
-      {cableCount !== undefined && (
-        <View
-          accessible
-          aria-label={formatCount(cableCount, "linking cable")}
-          style={[styles.count, isLinked && styles.linkedCount]}
-        >
-          <AppText
-            variant="action"
+      {check && (
+        <View style={[styles.marker, isLinked && styles.linkedMarker]}>
+          <Icon
+            name={isLinked ? "checkmark" : "remove"}
+            size={18}
             tone={isLinked ? "onAccent" : "muted"}
-            maxFontSizeMultiplier={1.3}
-          >
-            {formatInteger(cableCount)}
-          </AppText>
+          />
         </View>
       )}
+    </View>
+  );
+}
+
+function Verdict({ check }: { check: ConnectionCheck }): ReactElement {
+  const { verdict, tone } = describePurpose(check.purposes[0]);
+  useAnnouncement(verdict);
+
+  return (
+    <View style={styles.verdict}>
+      <AppText variant="control" tone={tone} align="center">
+        {verdict}
+      </AppText>
     </View>
   );
 }
@@ -104,7 +62,8 @@ function LinkIndicator({ cableCount }: { cableCount: number | undefined }): Reac
 interface DevicePairCardProps {
   firstDevice: Device | undefined;
   secondDevice: Device | undefined;
-  cableCount: number | undefined;
+  /** Undefined until both devices are chosen. */
+  check: ConnectionCheck | undefined;
   onPickFirst: () => void;
   onPickSecond: () => void;
   onClearSecond: () => void;
@@ -113,28 +72,31 @@ interface DevicePairCardProps {
 export function DevicePairCard({
   firstDevice,
   secondDevice,
-  cableCount,
+  check,
   onPickFirst,
   onPickSecond,
   onClearSecond,
 }: DevicePairCardProps): ReactElement {
   return (
     <Card style={styles.card}>
-      <DeviceSlot
-        label="First device"
-        device={firstDevice}
-        emptyText="Device"
-        emptyCaption="Choose one"
-        onPress={onPickFirst}
-      />
-      <LinkIndicator cableCount={cableCount} />
-      <DeviceSlot
-        label="Second device"
-        device={secondDevice}
-        emptyText="Connect to…"
-        emptyCaption="Optional"
-        onPress={firstDevice && onPickSecond}
-      />
+      <View style={styles.slots}>
+        <DeviceSlot
+          label="First device"
+          device={firstDevice}
+          emptyText="Device"
+          emptyCaption="Choose one"
+          onPress={onPickFirst}
+        />
+        <LinkIndicator check={check} />
+        <DeviceSlot
+          label="Second device"
+          device={secondDevice}
+          emptyText="Connect to…"
+          emptyCaption="Optional"
+          onPress={firstDevice && onPickSecond}
+        />
+      </View>
+      {check && <Verdict check={check} />}
       {secondDevice && (
         <IconButton
           variant="plain"
@@ -150,40 +112,32 @@ export function DevicePairCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", paddingHorizontal: spacing.xs },
-  slot: { flex: 1, alignItems: "center", gap: 2, paddingHorizontal: spacing.sm },
-  tile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
-    marginBottom: spacing.xs + 2,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: cornerRadius.card,
-    borderWidth: 1,
-    borderColor: palette.borderStrong,
-    backgroundColor: palette.surfaceRaised,
+  card: { padding: 0 },
+  slots: {
+    flexDirection: "row",
+    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.md,
   },
-  emptyTile: { borderStyle: "dashed", backgroundColor: palette.surface },
-  nameLine: { flexDirection: "row", alignItems: "center", gap: spacing.xs, maxWidth: "100%" },
   // The line overlaps the empty margins of both slots, which leaves the names more room.
   link: {
-    width: 72,
-    height: TILE_SIZE,
+    width: LINK_WIDTH,
+    height: SLOT_TILE_SIZE,
     marginHorizontal: -spacing.xxl,
     alignItems: "center",
     justifyContent: "center",
     pointerEvents: "none",
   },
   linkLine: { position: "absolute" },
-  count: {
-    minWidth: 30,
-    minHeight: 30,
-    paddingHorizontal: spacing.sm,
+  marker: {
+    width: 30,
+    height: 30,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: cornerRadius.pill,
     backgroundColor: palette.surfaceRaised,
   },
-  linkedCount: { backgroundColor: palette.accent },
+  linkedMarker: { backgroundColor: palette.accent },
+  verdict: { padding: spacing.md, borderTopWidth: 1, borderColor: palette.border },
   clearButton: { position: "absolute", top: 0, right: 0 },
 });

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { type ReactElement, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { AppText } from "@/components/controls/AppText";
+import { View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { IconButton } from "@/components/controls/IconButton";
 import type { SectionedListHandle } from "@/components/list/SectionedList";
@@ -14,12 +13,12 @@ import { useRouteParam } from "@/components/screen/useRouteParam";
 import { useCatalogue } from "@/data/catalogueQuery";
 import type { Device } from "@/domain/device/device";
 import { findRecord } from "@/domain/record";
-import { DevicePickerSheet } from "@/entities/compatibility/DevicePickerSheet";
+import { ConnectToSheet } from "@/entities/compatibility/ConnectToSheet";
 import { NoPortsView } from "@/entities/compatibility/NoPortsView";
 import { PortResults } from "@/entities/compatibility/PortResults";
 import { usePortMatches } from "@/entities/compatibility/usePortMatches";
 import { DEVICE_KIND_DISPLAY, describeDevice } from "@/entities/device/deviceKinds";
-import { spacing } from "@/theme/tokens";
+import { DeviceNotes } from "./DeviceNotes";
 import { PortTiles } from "./PortTiles";
 
 function DeviceDetail({ device }: { device: Device }): ReactElement {
@@ -28,7 +27,7 @@ function DeviceDetail({ device }: { device: Device }): ReactElement {
   const listRef = useRef<SectionedListHandle>(null);
   const [isPicking, setIsPicking] = useState(false);
 
-  function openLinkCheck(otherDevice: Device): void {
+  function openCheck(otherDevice: Device): void {
     setIsPicking(false);
     openScreen("compatibility", { deviceId: device.id, otherDeviceId: otherDevice.id });
   }
@@ -40,12 +39,10 @@ function DeviceDetail({ device }: { device: Device }): ReactElement {
         title={device.name}
         subtitle={describeDevice(device)}
       />
-      {device.notes !== "" && (
-        <AppText tone="secondary" selectable style={styles.notes}>
-          {device.notes}
-        </AppText>
+      {device.notes !== "" && <DeviceNotes notes={device.notes} />}
+      {matches.length > 1 && (
+        <PortTiles matches={matches} onSelect={(key) => listRef.current?.scrollToSection(key)} />
       )}
-      <PortTiles matches={matches} onSelect={(key) => listRef.current?.scrollToSection(key)} />
     </View>
   );
 
@@ -77,9 +74,9 @@ function DeviceDetail({ device }: { device: Device }): ReactElement {
         </>
       )}
       {isPicking && (
-        <DevicePickerSheet
+        <ConnectToSheet
           firstDevice={device}
-          onSelect={openLinkCheck}
+          onSelect={openCheck}
           onClose={() => setIsPicking(false)}
         />
       )}
@@ -97,7 +94,3 @@ export function DeviceDetailScreen(): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  notes: { paddingBottom: spacing.lg },
-});

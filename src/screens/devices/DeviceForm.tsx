@@ -18,34 +18,43 @@ import { navigateBack } from "@/components/screen/navigation";
 import { useCatalogue } from "@/data/catalogueQuery";
 import { useDeleteDevice, useSaveDevice } from "@/data/deviceMutations";
 import {
-  createDeviceFormSchema,
   DEVICE_KINDS,
   type Device,
   type DeviceFields,
   MAX_DEVICE_NAME_LENGTH,
 } from "@/domain/device/device";
+import { createDeviceFormSchema, type DeviceFormValues } from "@/domain/device/deviceForm";
 import { MAX_NOTES_LENGTH } from "@/domain/record";
 import { DEVICE_KIND_DISPLAY } from "@/entities/device/deviceKinds";
 import { PortsField } from "./PortsField";
 
-function getInitialValues(device: Device | undefined): DeviceFields {
-  if (!device) return { name: "", kind: "phone", notes: "", ports: [] };
+function getInitialValues(device: Device | undefined): DeviceFormValues {
+  if (!device) return { name: "", kind: null, notes: "", ports: [] };
   const ports = device.ports.map(({ connector, count }) => ({ connector, count }));
   return { name: device.name, kind: device.kind, notes: device.notes, ports };
 }
 
-/** Edits `device`, or creates a device when it is undefined. */
-export function DeviceForm({ device }: { device?: Device }): ReactElement {
+interface DeviceFormProps {
+  /** The device to edit. Without it the form creates one. */
+  device?: Device;
+  /** Leaves the form after a save. */
+  onSaved?: (device: Device) => void;
+}
+
+export function DeviceForm({ device, onSaved = navigateBack }: DeviceFormProps): ReactElement {
   const { devices } = useCatalogue();
   const saveDevice = useSaveDevice();
   const deleteDevice = useDeleteDevice();
   const [isDeleting, setIsDeleting] = useState(false);
 
-  const form = useForm<DeviceFields>({
+  const form = useForm<DeviceFormValues, unknown, DeviceFields>({
     resolver: zodResolver(createDeviceFormSchema(devices, device?.id)),
     defaultValues: getInitialValues(device),
   });
-  const { field: kind } = useController({ control: form.control, name: "kind" });
+  const { field: kind, fieldState: kindState } = useController({
+    control: form.control,
+    name: "kind",
+  });
   const { field: ports } = useController({ control: form.control, name: "ports" });
   const scroll = useFormScroll();
   const { submitForm, ...formState } = useFormSubmit(form, scroll.scrollToFirstError);
@@ -54,7 +63,7 @@ export function DeviceForm({ device }: { device?: Device }): ReactElement {
   const createSaveAction = (fields: DeviceFields): ClosingAction<Device> => ({
     perform: () => saveDevice({ id: device?.id, fields }),
     getToast: () => ({ title: "Device saved" }),
-    close: () => leaveScreen(navigateBack),
+    close: (savedDevice) => leaveScreen(() => onSaved(savedDevice)),
   });
 
   return (
@@ -76,16 +85,18 @@ export function DeviceForm({ device }: { device?: Device }): ReactElement {
         placeholder="Work laptop, Lounge TV…"
         characterLimit={MAX_DEVICE_NAME_LENGTH}
       />
-      <Field label="Kind">
+      <Field label="Kind" error={kindState.error?.message}>
         <IconChoiceGrid
           options={DEVICE_KINDS}
           display={DEVICE_KIND_DISPLAY}
-          columnCount={4}
+          columnCount={5}
           value={kind.value}
           onChange={kind.onChange}
         />
         <AppText variant="caption" tone="muted">
-          TVs, monitors and chargers go under Other.
+          {kind.value
+            ? DEVICE_KIND_DISPLAY[kind.value].hint
+            : "The kind tells Coilbox what a cable is for."}
         </AppText>
       </Field>
       <PortsField kind={kind.value} ports={ports.value} onChange={ports.onChange} />

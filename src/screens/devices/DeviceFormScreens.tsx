@@ -1,12 +1,21 @@
+import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { NotFoundScreen } from "@/components/screen/NotFoundScreen";
 import { useRouteParam } from "@/components/screen/useRouteParam";
 import { useCatalogue } from "@/data/catalogueQuery";
+import type { Device } from "@/domain/device/device";
 import { findRecord } from "@/domain/record";
 import { DeviceForm } from "./DeviceForm";
 
+/** With the parameter `connectToId`, saving opens the check of that device and the new one. */
 export function NewDeviceScreen(): ReactElement {
-  return <DeviceForm />;
+  const deviceId = useRouteParam("connectToId");
+
+  function openCheck({ id }: Device): void {
+    router.dismissTo({ pathname: "/compatibility", params: { deviceId, otherDeviceId: id } });
+  }
+
+  return <DeviceForm onSaved={deviceId ? openCheck : undefined} />;
 }
 
 export function EditDeviceScreen(): ReactElement {

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { type ReactElement, useMemo } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { AppText } from "@/components/controls/AppText";
 import { Button } from "@/components/controls/Button";
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "@/components/controls/FloatingButton";
@@ -12,20 +12,13 @@ import { SectionHeader } from "@/components/list/SectionHeader";
 import { EmptyScreenView } from "@/components/screen/EmptyView";
 import { TabScreen } from "@/components/screen/Screen";
 import { useCatalogue } from "@/data/catalogueQuery";
-import type { Cable } from "@/domain/cable/cable";
 import { groupItems } from "@/domain/collections";
-import { countPortsWithoutCable } from "@/domain/compatibility/compatibility";
-import { countPorts, DEVICE_KINDS, type Device } from "@/domain/device/device";
-import { formatCount, formatInteger } from "@/domain/format";
-import { ConnectorGlyph } from "@/entities/connector/ConnectorGlyph";
-import { DeviceRow } from "@/entities/device/DeviceRow";
+import { DEVICE_KINDS, type Device } from "@/domain/device/device";
+import { formatInteger } from "@/domain/format";
 import { DEVICE_KIND_DISPLAY } from "@/entities/device/deviceKinds";
-import { openDeviceForm, useOpenDeviceDetail } from "@/entities/device/deviceNavigation";
+import { openDeviceForm } from "@/entities/device/deviceNavigation";
 import { cornerRadius, sizes, spacing } from "@/theme/tokens";
-
-const MAX_GLYPH_COUNT = 3;
-// In a narrower window, or with larger text, the glyphs would squeeze the name.
-const MIN_WIDTH_FOR_GLYPHS = 360;
+import { DeviceSummaryRow } from "./DeviceSummaryRow";
 
 function buildSections(devices: readonly Device[]): ListSection<Device>[] {
   const devicesByKind = groupItems(devices, (device) => device.kind);
@@ -40,45 +33,6 @@ function buildSections(devices: readonly Device[]): ListSection<Device>[] {
     );
     return { key: kind, header, rows };
   });
-}
-
-function DeviceSummaryRow({
-  device,
-  cables,
-}: {
-  device: Device;
-  cables: readonly Cable[];
-}): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const openDeviceDetail = useOpenDeviceDetail();
-  const glyphCount = width / fontScale >= MIN_WIDTH_FOR_GLYPHS ? MAX_GLYPH_COUNT : 0;
-  const portText = formatCount(countPorts(device.ports), "port");
-  const missingCount = countPortsWithoutCable(cables, device);
-  const missingText = `${formatInteger(missingCount)} without a cable`;
-  return (
-    <DeviceRow
-      device={device}
-      description={missingCount > 0 ? `${portText}, ${missingText}` : portText}
-      subtitle={
-        missingCount > 0 ? (
-          <>
-            {portText} ·{" "}
-            <AppText variant="caption" tone="warning">
-              {missingText}
-            </AppText>
-          </>
-        ) : undefined
-      }
-      trailing={
-        <View style={styles.glyphs}>
-          {device.ports.slice(0, glyphCount).map(({ id, connector }) => (
-            <ConnectorGlyph key={id} connectorKey={connector} size={20} tone="muted" />
-          ))}
-        </View>
-      }
-      onPress={() => openDeviceDetail(device.id)}
-    />
-  );
 }
 
 export function DevicesScreen(): ReactElement {
@@ -124,7 +78,6 @@ export function DevicesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  glyphs: { flexDirection: "row", gap: spacing.xs, marginHorizontal: -spacing.xs },
   checkButton: {
     ...SELECTED_SURFACE,
     flexDirection: "row",

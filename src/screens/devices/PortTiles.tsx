@@ -5,18 +5,16 @@ import { Touchable } from "@/components/controls/Touchable";
 import { Grid } from "@/components/list/Grid";
 import { useLookups } from "@/data/lookups";
 import type { PortMatch } from "@/domain/compatibility/compatibility";
+import { countWorkingCables } from "@/domain/compatibility/fitRows";
 import type { ConnectorKey } from "@/domain/connector/connector";
 import { formatCount } from "@/domain/format";
 import { ConnectorGlyph } from "@/entities/connector/ConnectorGlyph";
 import { cornerRadius, palette, spacing, type Tone } from "@/theme/tokens";
 
-function describeCableCount({ cableCount, hasOnlyFaultyCables }: PortMatch): {
-  text: string;
-  tone: Tone;
-} {
-  if (cableCount === 0) return { text: "No cable", tone: "warning" };
-  if (hasOnlyFaultyCables) return { text: formatCount(cableCount, "faulty cable"), tone: "danger" };
-  return { text: formatCount(cableCount, "cable"), tone: "success" };
+function describePortStatus({ status, groups }: PortMatch): { text: string; tone: Tone } {
+  if (status === "none") return { text: "No cable", tone: "warning" };
+  if (status === "faulty") return { text: "Only faulty", tone: "danger" };
+  return { text: formatCount(countWorkingCables(groups), "cable"), tone: "success" };
 }
 
 interface PortTilesProps {
@@ -24,20 +22,20 @@ interface PortTilesProps {
   onSelect: (connectorKey: ConnectorKey) => void;
 }
 
-/** One tile per port type, with its number of fitting cables. */
+/** One tile per port type, with its number of working cables. */
 export function PortTiles({ matches, onSelect }: PortTilesProps): ReactElement {
   const { registry } = useLookups();
   return (
     <Grid maxColumnCount={Math.min(matches.length, 4)} minCellWidth={88}>
       {matches.map((match) => {
         const { key, label } = registry.getConnector(match.port.connector);
-        const { text, tone } = describeCableCount(match);
+        const { text, tone } = describePortStatus(match);
         return (
           <Touchable
             key={key}
             label={`${label}, ${text}`}
             onPress={() => onSelect(key)}
-            style={[styles.tile, match.cableCount === 0 && styles.emptyTile]}
+            style={[styles.tile, match.status !== "working" && styles.flaggedTile]}
           >
             <ConnectorGlyph connectorKey={key} size={34} />
             <AppText variant="small" align="center">
@@ -66,5 +64,5 @@ const styles = StyleSheet.create({
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },
-  emptyTile: { borderStyle: "dashed", borderColor: palette.warningBorder },
+  flaggedTile: { borderStyle: "dashed", borderColor: palette.warningBorder },
 });

@@ -19,7 +19,7 @@ import {
 import { formatCount, formatInteger } from "@/domain/format";
 import { ConnectorGlyph } from "@/entities/connector/ConnectorGlyph";
 import { ConnectorPickerSheet } from "@/entities/connector/ConnectorPickerSheet";
-import { SUGGESTED_PORTS_BY_KIND } from "@/entities/device/deviceKinds";
+import { DEVICE_KIND_DISPLAY } from "@/entities/device/deviceKinds";
 import { cornerRadius, palette, spacing } from "@/theme/tokens";
 
 interface PortRowProps {
@@ -73,7 +73,7 @@ function PortRow({ port, onAdd, onRemove }: PortRowProps): ReactElement {
 }
 
 interface PortsFieldProps {
-  kind: DeviceKind;
+  kind: DeviceKind | null;
   ports: PortFields[];
   onChange: (ports: PortFields[]) => void;
 }
@@ -81,7 +81,9 @@ interface PortsFieldProps {
 export function PortsField({ kind, ports, onChange }: PortsFieldProps): ReactElement {
   const { registry } = useLookups();
   const [isPicking, setIsPicking] = useState(false);
-  const suggestedKeys = SUGGESTED_PORTS_BY_KIND[kind].filter((key) => !hasPort(ports, key));
+  const suggestedKeys = DEVICE_KIND_DISPLAY[kind ?? "other"].suggestedPorts.filter(
+    (key) => !hasPort(ports, key),
+  );
 
   return (
     <Field
