@@ -1,8 +1,5 @@
-import {
-  createLocationFormSchema,
-  type Location,
-  type LocationFields,
-} from "@/domain/location/location";
+import type { Location, LocationFields } from "@/domain/location/location";
+import { createLocationFormSchema } from "@/domain/location/locationForm";
 import { findRecord } from "@/domain/record";
 import {
   assertValidFields,

@@ -3,12 +3,15 @@ import type { Catalogue } from "@/domain/catalogue";
 import { type ConnectorRegistry, getConnectorRegistry } from "@/domain/connector/connectorRegistry";
 import type { UnitSystem } from "@/domain/length/length";
 import type { Location } from "@/domain/location/location";
+import { type CableSearch, createCableSearch } from "@/domain/search/cableSearch";
 
 /** What a row needs to display its record. A write to a cable leaves this value unchanged. */
 export interface Lookups {
   registry: ConnectorRegistry;
   locations: readonly Location[];
   unitSystem: UnitSystem;
+  /** Keeps the search text of each cable until a connector or a location changes. */
+  cableSearch: CableSearch;
 }
 
 const LookupsContext = createContext<Lookups | null>(null);
@@ -20,10 +23,15 @@ interface LookupsProviderProps {
 
 export function LookupsProvider({ catalogue, children }: LookupsProviderProps): ReactElement {
   const { connectors, locations, settings } = catalogue;
-  const lookups = useMemo(
-    () => ({ registry: getConnectorRegistry(connectors), locations, unitSystem: settings.unit }),
-    [connectors, locations, settings.unit],
-  );
+  const lookups = useMemo(() => {
+    const registry = getConnectorRegistry(connectors);
+    return {
+      registry,
+      locations,
+      unitSystem: settings.unit,
+      cableSearch: createCableSearch(registry, locations),
+    };
+  }, [connectors, locations, settings.unit]);
   return <LookupsContext value={lookups}>{children}</LookupsContext>;
 }
 

@@ -31,11 +31,6 @@ export function createNameSchema(maxLength: number): z.ZodString {
   return createTextSchema(maxLength).min(1, "Enter a name");
 }
 
-/** Returns the form in which names are compared for uniqueness. Accents stay significant. */
-export function normalizeName(name: string): string {
-  return name.trim().normalize("NFKC").toLowerCase();
-}
-
 /** Orders names naturally: "Box 1", "box 2", "Box 10". */
 export function compareNames(first: string, second: string): number {
   return first === second ? 0 : collator.compare(first, second);

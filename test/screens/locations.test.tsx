@@ -160,3 +160,9 @@ describe("deleting", () => {
     expect(getListedCableNames()).toHaveLength(4);
   });
 });
+
+it("lists Unassigned when there are cables but no locations", async () => {
+  await renderApp("/locations", { cables: [buildCable()] });
+
+  expectButton("Unassigned, Cables with no location, 1 cable");
+});

@@ -1,15 +1,9 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import {
-  type ReactElement,
-  type Ref,
-  useImperativeHandle,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-} from "react";
+import { type ReactElement, type Ref, useImperativeHandle, useMemo, useRef } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { sizes, spacing } from "@/theme/tokens";
 import { CardSegment } from "./Card";
+import { useScrollReset } from "./useScrollReset";
 
 /** A header followed by one card of rows. */
 export interface ListSection<Row> {
@@ -73,10 +67,7 @@ export function SectionedList<Row>({
   const isMotionReduced = useReducedMotion();
   const items = useMemo(() => flattenSections(sections), [sections]);
 
-  useLayoutEffect(() => {
-    if (scrollResetKey !== undefined)
-      listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollResetKey]);
+  useScrollReset(listRef, scrollResetKey);
 
   useImperativeHandle(ref, () => ({
     scrollToSection(sectionKey) {

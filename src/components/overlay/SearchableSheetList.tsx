@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
-import { Button } from "@/components/controls/Button";
 import { SearchField } from "@/components/form/SearchField";
 import { CardSegment } from "@/components/list/Card";
-import { EmptyView } from "@/components/screen/EmptyView";
+import { NoMatchView } from "@/components/screen/NoMatchView";
 import type { SheetHeaderProps } from "./SheetHeader";
 import { SheetList } from "./SheetList";
 
@@ -28,7 +27,8 @@ export function SearchableSheetList<Item>({
   return (
     <SheetList
       {...listProps}
-      searchField={
+      scrollResetKey={query}
+      controls={
         <SearchField label={`Search ${pluralNoun}`} value={query} onChangeText={onQueryChange} />
       }
       renderItem={(item, index) => (
@@ -36,15 +36,7 @@ export function SearchableSheetList<Item>({
           {renderRow(item)}
         </CardSegment>
       )}
-      emptyView={
-        <EmptyView
-          illustration="search-outline"
-          title={`No ${pluralNoun} match`}
-          message="Check the spelling, or try fewer words."
-        >
-          <Button variant="secondary" label="Show all" onPress={() => onQueryChange("")} />
-        </EmptyView>
-      }
+      emptyView={<NoMatchView pluralNoun={pluralNoun} onClear={() => onQueryChange("")} />}
     />
   );
 }

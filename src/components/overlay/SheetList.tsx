@@ -1,12 +1,17 @@
-import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
+import { BottomSheetFlatList, type BottomSheetFlatListMethods } from "@gorhom/bottom-sheet";
 import type { ReactElement, ReactNode } from "react";
+import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
+import { useScrollReset } from "@/components/list/useScrollReset";
 import { useBottomPadding } from "@/components/screen/Screen";
 import { sizes, spacing } from "@/theme/tokens";
 import { SheetHeader, type SheetHeaderProps } from "./SheetHeader";
 
 interface SheetListProps<Item> extends SheetHeaderProps {
-  searchField: ReactNode;
+  /** Stay in view above the list. */
+  controls: ReactNode;
+  /** The list returns to its top when this changes. */
+  scrollResetKey: string;
   items: readonly Item[];
   getKey: (item: Item) => string;
   renderItem: (item: Item, index: number) => ReactElement;
@@ -15,7 +20,8 @@ interface SheetListProps<Item> extends SheetHeaderProps {
 
 /** The content of a full-height sheet that holds a virtualized list. */
 export function SheetList<Item>({
-  searchField,
+  controls,
+  scrollResetKey,
   items,
   getKey,
   renderItem,
@@ -23,13 +29,16 @@ export function SheetList<Item>({
   ...headerProps
 }: SheetListProps<Item>): ReactElement {
   const paddingBottom = useBottomPadding();
+  const listRef = useRef<BottomSheetFlatListMethods>(null);
+  useScrollReset(listRef, scrollResetKey);
   return (
     <>
       <View style={styles.header}>
         <SheetHeader {...headerProps} />
-        {searchField}
+        {controls}
       </View>
       <BottomSheetFlatList
+        ref={listRef}
         data={items}
         keyExtractor={getKey}
         renderItem={({ item, index }) => renderItem(item, index)}

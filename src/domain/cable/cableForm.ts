@@ -7,6 +7,7 @@ import {
   type LengthInput,
   parseLength,
 } from "@/domain/length/lengthInput";
+import { normalizeName } from "@/domain/search/normalization";
 import { createTextSchema } from "@/domain/text";
 import { type Cable, type CableFields, cableFieldsSchema, MAX_CABLE_NAME_LENGTH } from "./cable";
 import type { Category } from "./category";
@@ -43,7 +44,10 @@ export function applyDefaultFields(
   registry: ConnectorRegistry,
 ): DerivedFields {
   const defaults = getDefaultFields(values, registry);
-  return { name: values.name || defaults.name, category: values.category ?? defaults.category };
+  return {
+    name: normalizeName(values.name) === "" ? defaults.name : values.name,
+    category: values.category ?? defaults.category,
+  };
 }
 
 export function createBlankCableForm(system: UnitSystem): CableFormValues {

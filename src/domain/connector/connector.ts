@@ -52,3 +52,7 @@ export interface ConnectorDefinition extends ConnectorFields {
 export function compareConnectorsByLabel(first: CustomConnector, second: CustomConnector): number {
   return compareNames(first.label, second.label) || compareCodeUnits(first.key, second.key);
 }
+
+export function isSocket({ key, builtIn }: ConnectorDefinition): boolean {
+  return builtIn && key.endsWith("-socket");
+}

@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { normalizeName } from "@/domain/text";
+import { isSameName, refineName } from "@/domain/formNames";
+import { findRecord } from "@/domain/record";
 import {
   DEVICE_KINDS,
   type Device,
@@ -18,15 +19,16 @@ export function createDeviceFormSchema(
   devices: readonly Device[],
   editedId?: string,
 ): z.ZodType<DeviceFields, DeviceFormValues> {
-  const isUnique = (name: string): boolean =>
-    devices.every(
-      (other) => other.id === editedId || normalizeName(other.name) !== normalizeName(name),
-    );
+  const getConflictMessage = (name: string): string | false =>
+    devices.some((other) => other.id !== editedId && isSameName(other.name, name)) &&
+    "You already have a device with this name";
+
   return deviceFieldsSchema.extend({
-    kind: z.enum(DEVICE_KINDS).nullable().pipe(z.enum(DEVICE_KINDS, "Choose a kind")),
-    name: deviceFieldsSchema.shape.name.refine(
-      isUnique,
-      "You already have a device with this name",
+    name: refineName(
+      deviceFieldsSchema.shape.name,
+      findRecord(devices, editedId)?.name,
+      getConflictMessage,
     ),
+    kind: z.enum(DEVICE_KINDS).nullable().pipe(z.enum(DEVICE_KINDS, "Choose a kind")),
   });
 }

@@ -10,7 +10,7 @@ export type LocationKind = (typeof LOCATION_KINDS)[number];
 export const MAX_LOCATION_NAME_LENGTH = 60;
 export const UNASSIGNED_LABEL = "Unassigned";
 
-const locationFieldsSchema = z.object({
+export const locationFieldsSchema = z.object({
   name: createNameSchema(MAX_LOCATION_NAME_LENGTH),
   kind: z.enum(LOCATION_KINDS),
   parentId: idSchema.nullable(),
@@ -45,27 +45,6 @@ export function getParentError(
 
 export function findContainers(locations: readonly Location[], roomId: string): Location[] {
   return locations.filter((location) => location.parentId === roomId);
-}
-
-/** `editedId` is the location being edited, if any. */
-export function createLocationFormSchema(
-  locations: readonly Location[],
-  editedId?: string,
-): z.ZodType<LocationFields, LocationFields> {
-  const otherLocations = locations.filter((location) => location.id !== editedId);
-  const hasContainers = editedId !== undefined && findContainers(locations, editedId).length > 0;
-  // The form hides the parent of a room but keeps it, in case the user changes the kind back.
-  const clearRoomParent = (fields: LocationFields): LocationFields =>
-    isRoom(fields) ? { ...fields, parentId: null } : fields;
-  return locationFieldsSchema.overwrite(clearRoomParent).superRefine((fields, context) => {
-    if (hasContainers && !isRoom(fields)) {
-      const message = "This room holds other locations, so it has to stay a room";
-      context.addIssue({ code: "custom", path: ["kind"], message });
-    }
-    const parent = otherLocations.find((location) => location.id === fields.parentId);
-    const message = getParentError(fields, parent);
-    if (message) context.addIssue({ code: "custom", path: ["parentId"], message });
-  });
 }
 
 const getLocationsById = memoizeByReference(

@@ -1,38 +1,91 @@
 import type { Cable } from "@/domain/cable/cable";
+import { CATEGORY_LABELS } from "@/domain/cable/category";
 import { memoizeByReference } from "@/domain/collections";
-import type { ConnectorRegistry } from "@/domain/connector/connectorRegistry";
-import { normalizeSearchText, parseSearchTerms } from "./searchText";
+import { type ConnectorRegistry, formatConnectorPair } from "@/domain/connector/connectorRegistry";
+import { getLocation, type Location, UNASSIGNED_LABEL } from "@/domain/location/location";
+import { parseCableQuery, type QueryPart } from "./cableQuery";
+import { normalizeSearchText } from "./normalization";
+import { isSameLength } from "./queryLength";
+import { createSearchText, type SearchText } from "./searchText";
+import { createPhraseMatcher, createWordMatcher } from "./textMatchers";
 
 export interface CableSearch {
-  /** Normalizes the text of `cables` ahead of a search. `searchCables` does not depend on it. */
+  /** Builds the search text of `cables` ahead of a search. `searchCables` does not depend on it. */
   indexCables: (cables: readonly Cable[]) => void;
-  /** Returns the `cables` in whose fields every word of `query` occurs, in their given order. */
+  /** Returns the `cables` that match every part of `query`, in their given order. */
   searchCables: (cables: readonly Cable[], query: string) => readonly Cable[];
 }
 
-export function createCableSearch(registry: ConnectorRegistry): CableSearch {
+type CableMatcher = (cable: Cable, text: SearchText) => boolean;
+
+/** A connector, pair or length also matches where the cable's own text spells it. */
+function createPartMatcher(part: QueryPart): CableMatcher {
+  if (part.type === "word") {
+    const matchesWord = createWordMatcher(part.text);
+    return (_cable, text) => matchesWord(text);
+  }
+
+  const matchesPhrase = createPhraseMatcher(part.text);
+  switch (part.type) {
+    case "connector":
+      return ({ endA, endB }, text) =>
+        part.keys.has(endA) || part.keys.has(endB) || matchesPhrase(text);
+    case "pair":
+      return ({ endA, endB }, text) =>
+        (part.firstKeys.has(endA) && part.secondKeys.has(endB)) ||
+        (part.firstKeys.has(endB) && part.secondKeys.has(endA)) ||
+        matchesPhrase(text);
+    case "length":
+      return ({ lengthCm }, text) =>
+        (lengthCm !== null && isSameLength(lengthCm, part.length)) || matchesPhrase(text);
+  }
+}
+
+function createQueryMatchers(query: string, registry: ConnectorRegistry): CableMatcher[] {
+  const parts = parseCableQuery(query, registry);
+  if (parts.length > 0) return parts.map(createPartMatcher);
+  // A query of separators alone is literal text.
+  const literalText = normalizeSearchText(query).trim();
+  return [(_cable, text) => text.normalized.includes(literalText)];
+}
+
+export function createCableSearch(
+  registry: ConnectorRegistry,
+  locations: readonly Location[],
+): CableSearch {
   const getSearchText = memoizeByReference((cable: Cable) => {
     const { name, purpose, notes, colour, endA, endB } = cable;
-    const labels = [registry.getConnector(endA).label, registry.getConnector(endB).label];
-    return normalizeSearchText([name, ...labels, colour, purpose, notes].join("\n"));
+    const location = getLocation(locations, cable.locationId);
+    // The ends stand for a generated name, in which "Mini HDMI to HDMI" would spell "HDMI to HDMI".
+    const isNameGenerated = name === formatConnectorPair([endA, endB], registry);
+    return createSearchText([
+      isNameGenerated ? "" : name,
+      registry.getConnector(endA).label,
+      registry.getConnector(endB).label,
+      colour,
+      purpose,
+      notes,
+      CATEGORY_LABELS[cable.category],
+      location?.name ?? UNASSIGNED_LABEL,
+      getLocation(locations, location?.parentId ?? null)?.name ?? "",
+    ]);
   });
-  const getEntries = memoizeByReference((cables: readonly Cable[]) =>
-    cables.map((cable) => ({ cable, text: getSearchText(cable) })),
-  );
 
   return {
     indexCables(cables) {
       for (const cable of cables) getSearchText(cable);
     },
     searchCables(cables, query) {
-      const terms = parseSearchTerms(query);
-      if (terms.length === 0) return cables;
-      let entries = getEntries(cables);
-      for (const term of terms) entries = entries.filter((entry) => entry.text.includes(term));
-      return entries.map((entry) => entry.cable);
+      if (query.trim() === "") return cables;
+      const matchers = createQueryMatchers(query, registry);
+      return cables.filter((cable) => {
+        if (cable.name === query) return true;
+        const text = getSearchText(cable);
+        for (const matches of matchers) {
+          if (!matches(cable, text)) return false;
+        }
+        return true;
+      });
     },
   };
 }
-
-/** The shared search for `registry`. Renaming a connector yields a new registry and new text. */
-export const getCableSearch = memoizeByReference(createCableSearch);

@@ -1,72 +1,38 @@
-const NON_ASCII = /[^\0-\x7f]/;
-const SINGLE_QUOTES = /[`´‘’‚‛′‹›ʻʼ׳]/g;
-const DOUBLE_QUOTES = /[“”„‟″«»״「」『』]/g;
-const DASHES = /[\u2010-\u2015\u2212]/g;
+import { normalizeSearchText } from "./normalization";
 
-// The accents of Latin, Greek and Cyrillic, and the optional points of Hebrew and Arabic. Marks
-// that spell a different word, such as Indic and Thai vowel signs, stay significant.
-const ACCENTS = /[\u0300-\u036f\u1dc0-\u1dff\u0591-\u05bd\u05bf-\u05c2\u064b-\u065f\u0670]/g;
-const FORMATTING_CHARACTERS = /[\u00ad\u0640\u200b-\u200f\u2060]|\ufe0e|\ufe0f/g;
-
-// Letters that neither lower-casing nor Unicode decomposition reduces to a base letter.
-const LETTER_FOLDS: Record<string, string> = {
-  ß: "ss",
-  æ: "ae",
-  œ: "oe",
-  ø: "o",
-  ł: "l",
-  đ: "d",
-  ð: "d",
-  ħ: "h",
-  ı: "i",
-  ς: "σ",
-};
-const FOLDABLE_LETTERS = new RegExp(`[${Object.keys(LETTER_FOLDS).join("")}]`, "g");
-
-const WORD_HYPHENS = /(\S)-+/g;
-// Without this, the "c" of "usb c" would be a term of its own and match "Micro-USB".
-const SPACED_PLUG_TYPE = /(usb|type) +([abc])\b/g;
-const SPACED_MILLIMETRES = /(\d) mm\b/g;
-
-function foldUnicode(text: string): string {
-  return text
-    .replace(DOUBLE_QUOTES, '"')
-    .replace(SINGLE_QUOTES, "'")
-    .normalize("NFKD")
-    .toLowerCase()
-    .replace(ACCENTS, "")
-    .replace(FORMATTING_CHARACTERS, "")
-    .replace(DASHES, "-")
-    .replace(FOLDABLE_LETTERS, (letter) => LETTER_FOLDS[letter] ?? letter);
+/** Text that is ready to be searched. A line break separates its fields. */
+export interface SearchText {
+  normalized: string;
+  /** `normalized` without its gaps. A match in one implies a plain substring of the other. */
+  compact: string;
 }
 
-/** Removes differences of case, accents, quote style and hyphenation. */
-export function normalizeSearchText(text: string): string {
-  // `normalize` crosses into Java on Android, and ASCII text does not need it.
-  const foldedText = NON_ASCII.test(text)
-    ? foldUnicode(text)
-    : text.toLowerCase().replaceAll("`", "'");
-  return foldedText
-    .replace(WORD_HYPHENS, "$1")
-    .replace(SPACED_PLUG_TYPE, "$1$2")
-    .replace(SPACED_MILLIMETRES, "$1mm");
+const MAX_WORD_LENGTH = 100;
+// What may be added or left out between two words.
+export const GAP = "[ \\t()-]";
+const GAPS = new RegExp(`${GAP}+`, "g");
+// A comma between digits is part of a number.
+const WORD_SEPARATORS = /[\s();-]+|(?<!\d),|,(?!\d)/;
+// After a digit, a quote is a unit of length.
+const SURROUNDING_QUOTES = /^['"]+|(?<![\d'"])['"]+$/g;
+const OPTIONAL_WORDS = /^((cable|lead|cord)s?|male)$/;
+
+export function createSearchText(fields: readonly string[]): SearchText {
+  const normalized = normalizeSearchText(fields.join("\n"));
+  return { normalized, compact: normalized.replace(GAPS, "") };
 }
 
-/** Returns the normalized words of `query`. Each is literal text, never a pattern. */
-export function parseSearchTerms(query: string): string[] {
-  return normalizeSearchText(query).split(/\s+/).filter(Boolean);
+/** Returns the normalized words of `text`. Each is literal text, never a pattern. */
+export function splitWords(text: string): string[] {
+  return normalizeSearchText(text)
+    .split(WORD_SEPARATORS)
+    .map((word) => word.slice(0, MAX_WORD_LENGTH).replace(SURROUNDING_QUOTES, ""))
+    .filter(Boolean);
 }
 
-/** Returns the `items` whose `getText` contains every word of `query`. For short lists. */
-export function searchItems<Item>(
-  items: readonly Item[],
-  query: string,
-  getText: (item: Item) => string,
-): readonly Item[] {
-  const terms = parseSearchTerms(query);
-  if (terms.length === 0) return items;
-  return items.filter((item) => {
-    const text = normalizeSearchText(getText(item));
-    return terms.every((term) => text.includes(term));
-  });
+/** Like `splitWords`, without the words such as "cable" that are optional beside another word. */
+export function splitSignificantWords(text: string): string[] {
+  const words = splitWords(text);
+  const significantWords = words.filter((word) => !OPTIONAL_WORDS.test(word));
+  return significantWords.length > 0 ? significantWords : words;
 }

@@ -2,7 +2,6 @@ import { useEffect } from "react";
 import { useDebounce } from "use-debounce";
 import { useLookups } from "@/data/lookups";
 import type { Cable } from "@/domain/cable/cable";
-import { getCableSearch } from "@/domain/search/cableSearch";
 
 const SEARCH_DEBOUNCE_MS = 200;
 const INDEX_CHUNK_SIZE = 250;
@@ -14,7 +13,7 @@ interface CableSearchResult {
 }
 
 export function useCableSearch(cables: readonly Cable[], query: string): CableSearchResult {
-  const search = getCableSearch(useLookups().registry);
+  const search = useLookups().cableSearch;
   const [debouncedQuery, { flush }] = useDebounce(query, SEARCH_DEBOUNCE_MS);
   const appliedQuery = query === "" ? "" : debouncedQuery;
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/controls/AppText";
 import { Button } from "@/components/controls/Button";
@@ -6,20 +6,28 @@ import { ChoiceTile } from "@/components/controls/ChoiceTile";
 import { TextButton } from "@/components/controls/TextButton";
 import { SearchField } from "@/components/form/SearchField";
 import { Sheet } from "@/components/overlay/Sheet";
+import type { SheetHeaderProps } from "@/components/overlay/SheetHeader";
 import { SheetList } from "@/components/overlay/SheetList";
 import { EmptyView } from "@/components/screen/EmptyView";
 import { useCatalogue } from "@/data/catalogueQuery";
 import { useLookups } from "@/data/lookups";
-import type { ConnectorKey } from "@/domain/connector/connector";
+import type { ConnectorDefinition, ConnectorKey } from "@/domain/connector/connector";
 import { findRecentConnectors } from "@/domain/connector/connectorUsage";
+import { rankConnectors } from "@/domain/search/connectorRanking";
 import { spacing } from "@/theme/tokens";
 import { ConnectorForm } from "./ConnectorForm";
 import { ConnectorGlyph } from "./ConnectorGlyph";
-import { buildPickerRows, PICKER_COLUMN_COUNT, type PickerRow } from "./pickerRows";
+import {
+  buildPickerRows,
+  createGroupRows,
+  getPickerSection,
+  listPickerSections,
+  PICKER_COLUMN_COUNT,
+  type PickerRow,
+} from "./pickerRows";
+import { SectionChips } from "./SectionChips";
 
-interface ConnectorPickerProps {
-  title: string;
-  detail?: string;
+interface ConnectorPickerProps extends Pick<SheetHeaderProps, "title" | "detail" | "subtitle"> {
   /** "port" omits the connectors that no device has as a port. */
   target: "cable-end" | "port";
   selectedKey?: ConnectorKey;
@@ -27,22 +35,32 @@ interface ConnectorPickerProps {
 }
 
 function ConnectorPicker({
-  title,
-  detail,
   target,
   selectedKey,
   onSelect,
+  ...headerProps
 }: ConnectorPickerProps): ReactElement {
   const { cables } = useCatalogue();
   const { registry } = useLookups();
   const [query, setQuery] = useState("");
   const [isCreating, setIsCreating] = useState(false);
-  const recentKeys = useMemo(() => findRecentConnectors(cables), [cables]);
+  const [firstSection, setFirstSection] = useState(
+    selectedKey ? getPickerSection(registry.getConnector(selectedKey)) : null,
+  );
+
+  const isOffered = (connector: ConnectorDefinition): boolean =>
+    target === "cable-end" || connector.isPortType;
+  const connectors = registry.definitions.filter(isOffered);
+  const hasQuery = query.trim() !== "";
+  const rows = hasQuery
+    ? createGroupRows("Best matches", rankConnectors(registry, query).filter(isOffered))
+    : buildPickerRows(connectors, findRecentConnectors(cables), firstSection);
 
   if (isCreating) {
     return (
       <ConnectorForm
         initialLabel={query.trim()}
+        alternatives={{ connectors, onSelect }}
         onSaved={({ key }) => onSelect(key)}
         onCancel={() => setIsCreating(false)}
       />
@@ -75,16 +93,24 @@ function ConnectorPicker({
     );
   }
 
-  const connectors = registry.definitions.filter(
-    (connector) => target === "cable-end" || connector.isPortType,
-  );
   return (
     <SheetList
-      title={title}
-      detail={detail}
+      {...headerProps}
       action={<TextButton text="Add your own" onPress={() => setIsCreating(true)} />}
-      searchField={<SearchField label="Search connectors" value={query} onChangeText={setQuery} />}
-      items={buildPickerRows(connectors, recentKeys, query)}
+      controls={
+        <>
+          <SearchField label="Search connectors" value={query} onChangeText={setQuery} />
+          {!hasQuery && (
+            <SectionChips
+              sections={listPickerSections(connectors)}
+              selectedSection={firstSection}
+              onSelect={setFirstSection}
+            />
+          )}
+        </>
+      }
+      items={rows}
+      scrollResetKey={`${firstSection}/${query}`}
       getKey={(row) => row.key}
       renderItem={renderRow}
       emptyView={

@@ -6,10 +6,9 @@ import { Sheet } from "@/components/overlay/Sheet";
 import type { SheetHeaderProps } from "@/components/overlay/SheetHeader";
 import { SheetScrollContent } from "@/components/overlay/SheetScrollContent";
 import type { Device } from "@/domain/device/device";
-import { searchItems } from "@/domain/search/searchText";
 import type { Tone } from "@/theme/tokens";
 import { DeviceRow } from "./DeviceRow";
-import { DEVICE_KIND_DISPLAY, describeDevice } from "./deviceKinds";
+import { describeDevice, searchDevices } from "./deviceKinds";
 
 export interface DevicePickerProps extends SheetHeaderProps {
   devices: readonly Device[];
@@ -59,11 +58,7 @@ function DevicePicker({
       pluralNoun="devices"
       query={query}
       onQueryChange={setQuery}
-      items={searchItems(
-        devices,
-        query,
-        (device) => `${device.name}\n${DEVICE_KIND_DISPLAY[device.kind].label}`,
-      )}
+      items={searchDevices(devices, query)}
       getKey={(device) => device.id}
       renderRow={renderRow}
     />

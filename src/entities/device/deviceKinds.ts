@@ -2,6 +2,7 @@ import type { IconName } from "@/components/controls/Icon";
 import type { ConnectorKey } from "@/domain/connector/connector";
 import { countPorts, type Device, type DeviceKind } from "@/domain/device/device";
 import { formatCount } from "@/domain/format";
+import { searchItems } from "@/domain/search/searchItems";
 
 interface DeviceKindDisplay {
   label: string;
@@ -89,4 +90,12 @@ export const DEVICE_KIND_DISPLAY: Record<DeviceKind, DeviceKindDisplay> = {
 /** Returns "Laptop · 5 ports". */
 export function describeDevice({ kind, ports }: Device): string {
   return `${DEVICE_KIND_DISPLAY[kind].label} · ${formatCount(countPorts(ports), "port")}`;
+}
+
+export function searchDevices(devices: readonly Device[], query: string): readonly Device[] {
+  return searchItems(devices, query, ({ name, kind, notes }) => [
+    name,
+    DEVICE_KIND_DISPLAY[kind].label,
+    notes,
+  ]);
 }

@@ -12,13 +12,13 @@ import { SheetForm } from "@/components/overlay/SheetForm";
 import { useSaveLocation } from "@/data/locationMutations";
 import { useLookups } from "@/data/lookups";
 import {
-  createLocationFormSchema,
   isRoom,
   LOCATION_KINDS,
   type Location,
   type LocationFields,
   MAX_LOCATION_NAME_LENGTH,
 } from "@/domain/location/location";
+import { createLocationFormSchema } from "@/domain/location/locationForm";
 import { LOCATION_KIND_DISPLAY } from "./locationKinds";
 
 interface LocationFormProps {

@@ -1,14 +1,13 @@
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { TextButton } from "@/components/controls/TextButton";
 import { SearchableSheetList } from "@/components/overlay/SearchableSheetList";
 import { Sheet } from "@/components/overlay/Sheet";
 import { useSheetCloseGuard } from "@/components/overlay/sheetContext";
 import { useLookups } from "@/data/lookups";
-import { formatLocationPath, listLocationsByRoom } from "@/domain/location/location";
 import { UNASSIGNED_ID } from "@/domain/record";
-import { searchItems } from "@/domain/search/searchText";
 import { LocationForm } from "./LocationForm";
 import { LocationRow } from "./LocationRow";
+import { searchLocationIds } from "./locationKinds";
 
 /** A null id is Unassigned. */
 interface LocationPickerProps {
@@ -30,10 +29,6 @@ function LocationPicker({
   const { locations } = useLookups();
   const [query, setQuery] = useState("");
   const [isCreating, setIsCreating] = useState(false);
-  const locationIds = useMemo(
-    () => [null, ...listLocationsByRoom(locations).map(({ id }) => id)],
-    [locations],
-  );
 
   useSheetCloseGuard({ isDirty: false, isBusy });
 
@@ -58,7 +53,7 @@ function LocationPicker({
       pluralNoun="locations"
       query={query}
       onQueryChange={setQuery}
-      items={searchItems(locationIds, query, (id) => formatLocationPath(locations, id))}
+      items={searchLocationIds(locations, query)}
       getKey={(id) => id ?? UNASSIGNED_ID}
       renderRow={(id) => (
         <LocationRow locationId={id} isSelected={id === selectedId} onPress={() => onSelect(id)} />

@@ -1,5 +1,12 @@
 import type { IconName } from "@/components/controls/Icon";
-import { getLocation, type Location, type LocationKind } from "@/domain/location/location";
+import {
+  formatLocationPath,
+  getLocation,
+  type Location,
+  type LocationKind,
+  listLocationsByRoom,
+} from "@/domain/location/location";
+import { searchItems } from "@/domain/search/searchItems";
 
 export const LOCATION_KIND_DISPLAY: Record<LocationKind, { label: string; icon: IconName }> = {
   box: { label: "Box", icon: "cube-outline" },
@@ -24,4 +31,13 @@ export function describeLocation(
   const parent = getLocation(locations, location.parentId);
   if (!parent) return label;
   return location.kind === "other" ? `In ${parent.name}` : `${label} in ${parent.name}`;
+}
+
+/** Searches the paths of Unassigned, whose id is null, and of the locations in room order. */
+export function searchLocationIds(
+  locations: readonly Location[],
+  query: string,
+): readonly (string | null)[] {
+  const ids = [null, ...listLocationsByRoom(locations).map(({ id }) => id)];
+  return searchItems(ids, query, (id) => [formatLocationPath(locations, id)]);
 }

@@ -1,5 +1,7 @@
+import { uniqBy } from "es-toolkit";
 import { router } from "expo-router";
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/components/controls/AppText";
 import { Button } from "@/components/controls/Button";
@@ -9,13 +11,15 @@ import { SELECTED_SURFACE } from "@/components/controls/selectionStyle";
 import { Touchable } from "@/components/controls/Touchable";
 import { type ListSection, SectionedList } from "@/components/list/SectionedList";
 import { SectionHeader } from "@/components/list/SectionHeader";
+import { TabSearch } from "@/components/list/TabSearch";
 import { EmptyScreenView } from "@/components/screen/EmptyView";
+import { NoMatchView } from "@/components/screen/NoMatchView";
 import { TabScreen } from "@/components/screen/Screen";
 import { useCatalogue } from "@/data/catalogueQuery";
 import { groupItems } from "@/domain/collections";
 import { DEVICE_KINDS, type Device } from "@/domain/device/device";
 import { formatInteger } from "@/domain/format";
-import { DEVICE_KIND_DISPLAY } from "@/entities/device/deviceKinds";
+import { DEVICE_KIND_DISPLAY, searchDevices } from "@/entities/device/deviceKinds";
 import { openDeviceForm } from "@/entities/device/deviceNavigation";
 import { cornerRadius, sizes, spacing } from "@/theme/tokens";
 import { DeviceSummaryRow } from "./DeviceSummaryRow";
@@ -37,7 +41,9 @@ function buildSections(devices: readonly Device[]): ListSection<Device>[] {
 
 export function DevicesScreen(): ReactElement {
   const { cables, devices } = useCatalogue();
-  const sections = useMemo(() => buildSections(devices), [devices]);
+  const [query, setQuery] = useState("");
+  const sections = buildSections(searchDevices(devices, query));
+  const kindCount = uniqBy(devices, (device) => device.kind).length;
 
   const checkButton = (
     <Touchable
@@ -64,8 +70,20 @@ export function DevicesScreen(): ReactElement {
         </EmptyScreenView>
       ) : (
         <>
+          <TabSearch
+            pluralNoun="devices"
+            rowCount={devices.length + kindCount}
+            query={query}
+            onQueryChange={setQuery}
+          />
           <SectionedList
             sections={sections}
+            scrollResetKey={query}
+            footer={
+              sections.length === 0 ? (
+                <NoMatchView pluralNoun="devices" onClear={() => setQuery("")} />
+              ) : undefined
+            }
             getRowKey={(device) => device.id}
             renderRow={(device) => <DeviceSummaryRow device={device} cables={cables} />}
             bottomPadding={FLOATING_BUTTON_CLEARANCE}

@@ -54,6 +54,11 @@ export function EndsField({ control }: CableFieldProps): ReactElement {
               ? `${registry.getConnector(endA).label} to…`
               : undefined
           }
+          subtitle={
+            activeEnd === "endA"
+              ? "Start with the end that goes into the device. It sets the category."
+              : undefined
+          }
           target="cable-end"
           selectedKey={ends[activeEnd].field.value}
           onSelect={(key) => selectConnector(activeEnd, key)}
