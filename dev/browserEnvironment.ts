@@ -1,8 +1,10 @@
+import type { TextProps } from "react-native";
 import {
   AccessibilityInfo,
   BackHandler,
   Dimensions,
   type ScaledSize,
+  Text,
   TextInput,
 } from "react-native";
 import { memoizeByReference } from "@/domain/collections";
@@ -20,6 +22,9 @@ const PHONE_CSS = `
   /* On a phone a covered screen keeps its layout. Without one, FlashList measures its rows as
      0 high and mounts all of them. */
   div[style*="display: none"] { display: flex !important; visibility: hidden; }
+  /* A right-to-left line overflows at its start. The marks keep its text in order. */
+  [data-ellipsize=head] { direction: rtl; text-align: left !important; }
+  [data-ellipsize=head]::before, [data-ellipsize=head]::after { content: "\\200e"; }
 `;
 
 /** Reports the width of the phone frame, and the font scale that `?fontScale=` asks for. */
@@ -63,6 +68,18 @@ function suppressClickAfterDrag(): void {
   window.addEventListener("click", filterClick, { capture: true });
 }
 
+/** react-native-web ignores `ellipsizeMode`, so this exposes it to the style rules. */
+function patchTextEllipsis(): void {
+  const renderText = Reflect.get(Text, "render");
+  Object.assign(Text, {
+    render: (props: TextProps, ref: unknown) =>
+      renderText(
+        props.ellipsizeMode ? { ...props, dataSet: { ellipsize: props.ellipsizeMode } } : props,
+        ref,
+      ),
+  });
+}
+
 /** Removes the differences between react-native-web and a phone that the app would run into. */
 export function patchBrowserEnvironment(): void {
   // BottomSheetTextInput calls this function on blur, and react-native-web has only its old name.
@@ -71,6 +88,7 @@ export function patchBrowserEnvironment(): void {
   AccessibilityInfo.isScreenReaderEnabled = async () => false;
   document.head.append(Object.assign(document.createElement("style"), { textContent: PHONE_CSS }));
   patchDimensions();
+  patchTextEllipsis();
   patchBackHandler();
   suppressClickAfterDrag();
 }

@@ -198,7 +198,7 @@ const cableSamples: CableSample[] = [
     locationId: "spares",
     retiredReason: "given-away",
   },
-  { endA: "usb-c", endB: "hdmi-socket", lengthCm: 15, colour: "Grey", locationId: "work-bag" },
+  { endA: "usb-c", endB: "hdmi-socket", lengthCm: null, colour: "Grey", locationId: "work-bag" },
   {
     endA: "hdmi",
     endB: "dvi",

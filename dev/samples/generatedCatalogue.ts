@@ -68,7 +68,7 @@ export function generateCatalogue(cableCount: number, seed = 1): CatalogueSnapsh
       endA,
       endB,
       name: getRandom() < 0.7 ? `${pickWords(2)} ${getInteger(500)}` : "",
-      lengthCm: 10 * (1 + getInteger(50)),
+      lengthCm: getRandom() < 0.2 ? null : 10 * (1 + getInteger(50)),
       colour: pickItem(CABLE_COLOURS).name,
       purpose: pickWords(getInteger(4)),
       notes: getRandom() < 0.4 ? pickWords(getInteger(30)) : "",

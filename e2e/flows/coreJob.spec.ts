@@ -102,7 +102,7 @@ test("Save scrolls to the first error", async ({ page }) => {
 
   await pressButton(page, "Save");
 
-  await expect(getText(page, "Enter a length")).toBeInViewport();
+  await expect(getText(page, /^Enter a length/)).toBeInViewport();
 });
 
 test("a port tile reaches a section that is thousands of rows away", async ({ page }) => {

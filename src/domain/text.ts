@@ -41,3 +41,10 @@ export function compareCodeUnits(first: string, second: string): number {
   if (first === second) return 0;
   return first < second ? -1 : 1;
 }
+
+// Arabic-Indic, Persian and full-width digits. The low four bits of each are its value.
+const LOCALIZED_DIGITS = /[٠-٩۰-۹０-９]/g;
+
+export function normalizeDigits(text: string): string {
+  return text.replace(LOCALIZED_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
+}

@@ -1,12 +1,12 @@
 import { Tabs } from "expo-router/js-tabs";
 import { PlatformPressable } from "expo-router/react-navigation";
 import type { ReactElement } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { Platform } from "react-native";
 import { AppText } from "@/components/controls/AppText";
 import { Icon, type IconName } from "@/components/controls/Icon";
 import { useToastClearance } from "@/components/overlay/ToastProvider";
-import { useTabBarHeight } from "@/components/screen/Screen";
-import { animation, getTint, palette, sizes } from "@/theme/tokens";
+import { useTabBarHeight, useTabBarStyle } from "@/components/screen/tabBar";
+import { animation, getTint } from "@/theme/tokens";
 
 const TABS: readonly {
   routeName: string;
@@ -34,14 +34,14 @@ function getTabLabel(label: string, index: number): string {
 }
 
 export function TabLayout(): ReactElement {
-  const height = useTabBarHeight();
-  useToastClearance(height);
+  const tabBarStyle = useTabBarStyle();
+  useToastClearance(useTabBarHeight());
 
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
-        tabBarStyle: [styles.bar, { height, paddingBottom: height - sizes.tabBar }],
+        tabBarStyle,
         tabBarLabelPosition: "below-icon",
         tabBarButton: (props) => (
           <PlatformPressable
@@ -76,7 +76,3 @@ export function TabLayout(): ReactElement {
     </Tabs>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { borderTopWidth: 1, borderColor: palette.border, backgroundColor: palette.background },
-});

@@ -63,6 +63,7 @@ export const sizes = {
   input: 48,
   chip: 36,
   row: 64,
+  header: 64,
   tabBar: 57,
   floatingButton: 56,
   swipeAction: 88,

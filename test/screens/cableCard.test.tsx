@@ -248,3 +248,11 @@ it("names an end that fits no device although the other end fits", async () => {
 
   expectText("The Apple 30-pin end fits none of your devices");
 });
+
+it("shows the location above the actions", async () => {
+  await openCard(buildCable());
+
+  expect(
+    screen.getAllByRole("button", { name: /^(Location|Move)/ }).map(getAccessibleName),
+  ).toEqual(["Location, Unassigned", "Move"]);
+});

@@ -246,3 +246,18 @@ describe("with 10,000 cables", () => {
     expect(describeSpy.mock.calls.map(([cable]) => cable.name)).toEqual([secondName]);
   });
 });
+
+it.each([
+  ["purpose", { purpose: "100 W", notes: "Braided" }, "100 W"],
+  ["first line of the notes", { notes: "Thunderbolt 4\nFrom the dock" }, "Thunderbolt 4"],
+])("shows the %s on one line of a row", async (_subject, overrides, expectedText) => {
+  await renderApp("/cables", { cables: [buildCable(overrides)] });
+
+  expect(screen.getByText(expectedText)).toHaveProp("numberOfLines", 1);
+});
+
+it("shortens a location chip at its start", async () => {
+  await renderList({ listFilters: { locationIds: [drawer.id] } });
+
+  expect(screen.getByText("Study › Drawer 2")).toHaveProp("ellipsizeMode", "head");
+});

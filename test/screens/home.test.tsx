@@ -66,3 +66,9 @@ it("keeps a search typed after See all across a visit to another tab", async () 
 
   expect(getField("Search cables")).toHaveDisplayValue("desk");
 });
+
+it("shows the length of a favourite in the strip", async () => {
+  await renderApp("/", { cables: [buildCable({ favourite: true, lengthCm: 150 })] });
+
+  expect(screen.getByRole("button", { name: /^Favourite: / })).toHaveTextContent(/1\.5 m/);
+});

@@ -40,7 +40,9 @@ export function createCableArbitrary(connectorKeys: string[], locationIds: strin
     category: fc.constantFrom(...CATEGORIES),
     endA: fc.constantFrom(...connectorKeys),
     endB: fc.constantFrom(...connectorKeys),
-    lengthCm: fc.integer({ min: 1000, max: 10_000_000 }).map((thousandths) => thousandths / 1000),
+    lengthCm: fc.option(
+      fc.integer({ min: 1000, max: 10_000_000 }).map((thousandths) => thousandths / 1000),
+    ),
     colour: createTextArbitrary(40),
     purpose: createTextArbitrary(120),
     condition: fc.constantFrom(...CONDITIONS),

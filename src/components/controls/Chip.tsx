@@ -40,7 +40,8 @@ export function Chip({
     >
       <View style={[styles.chip, isSelected ? SELECTED_SURFACE : surface]}>
         {leading}
-        <AppText variant="control" tone={tone} numberOfLines={1}>
+        {/* Long texts are paths, which differ in their last part. */}
+        <AppText variant="control" tone={tone} numberOfLines={1} ellipsizeMode="head">
           {text}
         </AppText>
         {trailingIcon && <Icon name={trailingIcon} size={16} tone={tone} />}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useToastClearance } from "@/components/overlay/ToastProvider";
-import { useTabBarHeight } from "@/components/screen/Screen";
+import { useTabBarHeight } from "@/components/screen/tabBar";
 import { cornerRadius, shadows, sizes, spacing } from "@/theme/tokens";
 import { ActionGradient } from "./ActionGradient";
 import { Icon } from "./Icon";

@@ -3,14 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { cornerRadius, palette, spacing } from "@/theme/tokens";
 import { AppText } from "./AppText";
 import type { ChoiceProps } from "./ChoiceChips";
+import { RadioGroup } from "./RadioGroup";
 import { Touchable } from "./Touchable";
 
 const THUMB_INSET = 3;
-
-interface SegmentedControlProps<Value extends string> extends ChoiceProps<Value> {
-  /** The accessible name of the group. */
-  label: string;
-}
 
 /** Equally wide segments, which wrap when large text does not fit. */
 export function SegmentedControl<Value extends string>({
@@ -19,10 +15,10 @@ export function SegmentedControl<Value extends string>({
   labels,
   value,
   onChange,
-}: SegmentedControlProps<Value>): ReactElement {
+}: ChoiceProps<Value>): ReactElement {
   const minWidth = `${Math.floor(100 / options.length)}%` as const;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <RadioGroup label={label} style={styles.track}>
       <View style={styles.segments}>
         {options.map((option) => (
           <Touchable
@@ -43,9 +39,9 @@ export function SegmentedControl<Value extends string>({
               </AppText>
             </View>
           </Touchable>
-        ))}
-      </View>
-    </View>
+        ))}{" "}
+      </View>{" "}
+    </RadioGroup>
   );
 }
 

@@ -11,6 +11,8 @@ export interface ListRowProps
   /** The accessible name: everything that the row shows, in words. */
   label: string;
   onPress: () => void;
+  /** One line between the title and the subtitle. */
+  detail?: string;
   subtitle: ReactNode;
   badge?: ReactNode;
   leading: ReactNode;
@@ -43,6 +45,7 @@ export function ListRow({
   title,
   label,
   onPress,
+  detail = "",
   subtitle,
   badge,
   leading,
@@ -79,8 +82,13 @@ export function ListRow({
             <AppText variant="rowTitle" tone={isSelected ? "accent" : "primary"}>
               {title}
             </AppText>
-            {badge}
+            {badge}{" "}
           </View>
+          {detail !== "" && (
+            <AppText variant="caption" tone="secondary" numberOfLines={1}>
+              {detail}
+            </AppText>
+          )}
           <AppText variant="caption" tone="muted">
             {subtitle}
           </AppText>

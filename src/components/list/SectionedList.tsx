@@ -14,6 +14,7 @@ export interface ListSection<Row> {
 
 export interface SectionedListHandle {
   scrollToSection: (sectionKey: string) => void;
+  scrollBy: (distance: number) => void;
 }
 
 interface SectionedListProps<Row> {
@@ -23,6 +24,7 @@ interface SectionedListProps<Row> {
   header?: ReactElement;
   footer?: ReactElement;
   bottomPadding?: number;
+  minContentHeight?: number;
   /** The list returns to its top when this changes. */
   scrollResetKey?: string;
   ref?: Ref<SectionedListHandle>;
@@ -60,6 +62,7 @@ export function SectionedList<Row>({
   header,
   footer,
   bottomPadding = spacing.xl,
+  minContentHeight,
   scrollResetKey,
   ref,
 }: SectionedListProps<Row>): ReactElement {
@@ -73,6 +76,10 @@ export function SectionedList<Row>({
     scrollToSection(sectionKey) {
       const index = items.findIndex((item) => item.section.key === sectionKey);
       listRef.current?.scrollToIndex({ index, animated: !isMotionReduced });
+    },
+    scrollBy(distance) {
+      const offset = (listRef.current?.getAbsoluteLastScrollOffset() ?? 0) + distance;
+      listRef.current?.scrollToOffset({ offset: Math.max(offset, 0), animated: false });
     },
   }));
 
@@ -103,7 +110,11 @@ export function SectionedList<Row>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       indicatorStyle="white"
-      contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingBottom: bottomPadding }}
+      contentContainerStyle={{
+        paddingHorizontal: sizes.gutter,
+        paddingBottom: bottomPadding,
+        minHeight: minContentHeight,
+      }}
     />
   );
 }

@@ -1,11 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SearchField } from "@/components/form/SearchField";
-import { useTabBarHeight } from "@/components/screen/Screen";
+import { useTabContentHeight } from "@/components/screen/tabBar";
 import { sizes, spacing } from "@/theme/tokens";
-
-const TAB_HEADER_HEIGHT = 64;
 
 interface TabSearchProps {
   pluralNoun: string;
@@ -22,8 +19,8 @@ export function TabSearch({
   query,
   onQueryChange,
 }: TabSearchProps): ReactElement | null {
-  const { height, fontScale } = useWindowDimensions();
-  const listHeight = height - useSafeAreaInsets().top - TAB_HEADER_HEIGHT - useTabBarHeight();
+  const { fontScale } = useWindowDimensions();
+  const listHeight = useTabContentHeight();
   if (query === "" && rowCount * sizes.row * fontScale <= listHeight) return null;
 
   return (

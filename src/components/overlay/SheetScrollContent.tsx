@@ -1,5 +1,6 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
 import { type ReactElement, type ReactNode, useRef, useState } from "react";
+import type { LayoutChangeEvent } from "react-native";
 import { StyleSheet, View } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
 import { useBottomPadding } from "@/components/screen/Screen";
@@ -10,7 +11,7 @@ import { useToastClearance } from "./ToastProvider";
 export interface SheetScrollContentProps extends SheetHeaderProps {
   /** Buttons that stay in view while the content scrolls and while the keyboard is open. */
   footer?: ReactNode;
-  /** Keeps a text input at the end of the content in view when the keyboard shortens the sheet. */
+  /** Keeps a text input at the end of the content in view, with its error and above the keyboard. */
   endsWithInput?: boolean;
   children: ReactNode;
 }
@@ -27,6 +28,15 @@ export function SheetScrollContent({
   const [footerHeight, setFooterHeight] = useState(spacing.md + sizes.button + bottomPadding);
 
   useToastClearance(footer ? footerHeight : 0);
+
+  const fieldsHeight = useRef(Number.POSITIVE_INFINITY);
+
+  /** The fields grow when the input gains a line or an error. */
+  function handleFieldsLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (endsWithInput && layout.height > fieldsHeight.current)
+      scrollViewRef.current?.scrollToEnd({ animated: false });
+    fieldsHeight.current = layout.height;
+  }
 
   function handleLayout(): void {
     if (endsWithInput && KeyboardController.isVisible())
@@ -48,7 +58,9 @@ export function SheetScrollContent({
           ]}
         >
           <SheetHeader {...headerProps} />
-          <View style={styles.fields}>{children}</View>
+          <View style={styles.fields} onLayout={handleFieldsLayout}>
+            {children}
+          </View>
         </View>
       </BottomSheetScrollView>
       {footer && (

@@ -87,11 +87,6 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactElemen
   );
 }
 
-/** Returns the height of the tab bar, whose labels reach a little into the bottom inset. */
-export function useTabBarHeight(): number {
-  return sizes.tabBar + Math.max(useSafeAreaInsets().bottom - spacing.sm, 0);
-}
-
 /** Returns the padding that keeps the end of scrolling content above the home indicator. */
 export function useBottomPadding(): number {
   return useSafeAreaInsets().bottom + spacing.lg;
@@ -103,7 +98,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    minHeight: sizes.touchTarget + spacing.sm + spacing.md,
+    minHeight: sizes.header,
     paddingHorizontal: sizes.gutter,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,

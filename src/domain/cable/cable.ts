@@ -40,7 +40,8 @@ export const cableFieldsSchema = z.object({
   category: z.enum(CATEGORIES),
   endA: z.string().min(1, "Choose a connector for end A"),
   endB: z.string().min(1, "Choose a connector for end B"),
-  lengthCm: lengthCmSchema,
+  /** Null is "Not measured". */
+  lengthCm: lengthCmSchema.nullable(),
   colour: createTextSchema(MAX_COLOUR_LENGTH),
   purpose: createTextSchema(MAX_PURPOSE_LENGTH),
   condition: z.enum(CONDITIONS),

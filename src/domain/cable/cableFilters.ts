@@ -66,11 +66,11 @@ function createPredicates(filters: CableFilters, context: FilterContext): CableP
   }
   if (minLengthCm !== undefined) {
     const minLength = roundLength(minLengthCm);
-    predicates.push((cable) => roundLength(cable.lengthCm) >= minLength);
+    predicates.push(({ lengthCm }) => lengthCm !== null && roundLength(lengthCm) >= minLength);
   }
   if (maxLengthCm !== undefined) {
     const maxLength = roundLength(maxLengthCm);
-    predicates.push((cable) => roundLength(cable.lengthCm) <= maxLength);
+    predicates.push(({ lengthCm }) => lengthCm !== null && roundLength(lengthCm) <= maxLength);
   }
   return predicates;
 }

@@ -1,22 +1,31 @@
 import { z } from "zod";
 import { type ConnectorRegistry, formatConnectorPair } from "@/domain/connector/connectorRegistry";
-import { LENGTH_UNITS, type UnitSystem } from "@/domain/length/length";
+import type { UnitSystem } from "@/domain/length/length";
 import {
-  createLengthInput,
-  INPUT_UNITS,
-  type LengthInput,
-  parseLength,
-} from "@/domain/length/lengthInput";
+  createBlankLength,
+  type LengthFieldValue,
+  lengthFieldSchema,
+  setExactLength,
+} from "@/domain/length/lengthField";
 import { normalizeName } from "@/domain/search/normalization";
-import { createTextSchema } from "@/domain/text";
+import { createTextSchema, normalizeDigits } from "@/domain/text";
 import { type Cable, type CableFields, cableFieldsSchema, MAX_CABLE_NAME_LENGTH } from "./cable";
 import type { Category } from "./category";
 
 /** An empty `name` and a null `category` are derived from the ends when the form is saved. */
 export interface CableFormValues extends Omit<CableFields, "category" | "lengthCm"> {
   category: Category | null;
-  length: LengthInput;
+  length: LengthFieldValue;
+  /** The text of "How many". */
+  count: string;
 }
+
+export interface CableFormOutput {
+  fields: CableFields;
+  count: number;
+}
+
+export const MAX_CABLES_PER_SAVE = 100;
 
 type DerivedFields = Pick<CableFields, "name" | "category">;
 type ChosenFields = Pick<CableFormValues, "name" | "category">;
@@ -56,7 +65,8 @@ export function createBlankCableForm(system: UnitSystem): CableFormValues {
     category: null,
     endA: "",
     endB: "",
-    length: { text: "", unit: INPUT_UNITS[system][0] },
+    length: createBlankLength(system),
+    count: "1",
     colour: "",
     purpose: "",
     condition: "good",
@@ -76,7 +86,8 @@ export function createPrefilledCableForm(
     ...getChosenFields(cable, registry),
     endA,
     endB,
-    length: createLengthInput(cable.lengthCm, system),
+    length: setExactLength({}, cable.lengthCm, system),
+    count: "1",
     colour,
     purpose,
     condition,
@@ -86,38 +97,31 @@ export function createPrefilledCableForm(
   };
 }
 
-/**
- * `sourceLengthCm` is the length that the form was prefilled with. The prefilled text is rounded,
- * so while it is unchanged the schema returns `sourceLengthCm` itself.
- */
+/** Returns the whole number in `text`, or NaN. */
+export function parseCount(text: string): number {
+  const digits = normalizeDigits(text.trim());
+  return /^\d+$/.test(digits) ? Number(digits) : Number.NaN;
+}
+
 export function createCableFormSchema(
   registry: ConnectorRegistry,
-  system: UnitSystem,
-  sourceLengthCm?: number,
-): z.ZodType<CableFields, CableFormValues> {
-  const lengthSchema = z
-    .object({ text: z.string(), unit: z.enum(LENGTH_UNITS) })
-    .transform((input, context) => {
-      if (sourceLengthCm !== undefined) {
-        const prefilled = createLengthInput(sourceLengthCm, system);
-        if (input.text === prefilled.text && input.unit === prefilled.unit) return sourceLengthCm;
-      }
-      const result = parseLength(input);
-      if (result.isValid) return result.lengthCm;
-      context.addIssue(result.message);
-      return z.NEVER;
-    });
-
+): z.ZodType<CableFormOutput, CableFormValues> {
   return cableFieldsSchema
     .omit({ lengthCm: true })
     .extend({
       name: createTextSchema(MAX_CABLE_NAME_LENGTH),
       category: cableFieldsSchema.shape.category.nullable(),
-      length: lengthSchema,
+      length: lengthFieldSchema,
+      count: z
+        .string()
+        .transform(parseCount)
+        .refine(
+          (count) => count >= 1 && count <= MAX_CABLES_PER_SAVE,
+          `Enter a whole number from 1 to ${MAX_CABLES_PER_SAVE}`,
+        ),
     })
-    .transform(({ length, ...values }) => ({
-      ...values,
-      ...applyDefaultFields(values, registry),
-      lengthCm: length,
+    .transform(({ length, count, ...values }) => ({
+      fields: { ...values, ...applyDefaultFields(values, registry), lengthCm: length },
+      count,
     }));
 }

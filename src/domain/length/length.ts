@@ -7,6 +7,7 @@ export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 export const LENGTH_UNITS = ["cm", "m", "in", "ft"] as const;
 export type LengthUnit = (typeof LENGTH_UNITS)[number];
 
+export const NOT_MEASURED_LABEL = "Not measured";
 export const MIN_LENGTH_CM = 1;
 export const MAX_LENGTH_CM = 10_000;
 

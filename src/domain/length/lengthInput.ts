@@ -1,4 +1,5 @@
 import { round } from "es-toolkit";
+import { normalizeDigits } from "@/domain/text";
 import {
   convertFromCm,
   convertToCm,
@@ -31,8 +32,6 @@ export const PRESET_LENGTHS_CM: Record<UnitSystem, readonly number[]> = {
 
 const DECIMAL_NUMBER = /^(\d+\.?\d{0,2}|\.\d{1,2})$/;
 const DIGITS_AND_SEPARATORS = /^[\d.\s']*\d[\d.\s']*$/;
-// Arabic-Indic, Persian and full-width digits. The low four bits of each are its value.
-const LOCALIZED_DIGITS = /[٠-٩۰-۹０-９]/g;
 const LOCALIZED_SEPARATORS = /[,٫，．]/g;
 
 const decimalSeparator = new Intl.NumberFormat().format(1.5).includes(",") ? "," : ".";
@@ -44,10 +43,7 @@ export function formatNumberInput(value: number): string {
 
 /** Parses a non-negative length without checking the range that a cable may have. */
 export function parseUnboundedLength({ text, unit }: LengthInput): LengthParseResult {
-  const numberText = text
-    .trim()
-    .replace(LOCALIZED_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(LOCALIZED_SEPARATORS, ".");
+  const numberText = normalizeDigits(text.trim()).replace(LOCALIZED_SEPARATORS, ".");
   if (numberText === "") return { isValid: false, message: "Enter a length" };
 
   const lengthCm = convertToCm(Number(numberText), unit);

@@ -92,7 +92,12 @@ it.each(["usb c", "usbc", "USB-C", "usb  c hdmi"])(
   "finds only the USB-C cable with %j",
   (query) => {
     const usbCCable = buildCable({ name: "USB-C to HDMI", endB: "hdmi" });
-    const microUsbCable = buildCable({ name: "Micro-USB cable", endA: "micro-usb", endB: "usb-a" });
+    const microUsbCable = buildCable({
+      name: "Micro-USB cable",
+      category: "micro-usb",
+      endA: "micro-usb",
+      endB: "usb-a",
+    });
 
     expect(searchCables([usbCCable, microUsbCable], query)).toEqual([usbCCable]);
   },

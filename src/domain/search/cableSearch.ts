@@ -44,9 +44,9 @@ function createPartMatcher(part: QueryPart): CableMatcher {
 function createQueryMatchers(query: string, registry: ConnectorRegistry): CableMatcher[] {
   const parts = parseCableQuery(query, registry);
   if (parts.length > 0) return parts.map(createPartMatcher);
-  // A query of separators alone is literal text.
+  // A query of separators alone is literal text. A hyphen within a word is not such text.
   const literalText = normalizeSearchText(query).trim();
-  return [(_cable, text) => text.normalized.includes(literalText)];
+  return [(_cable, text) => text.normalized.replace(/(?<=\S)-/g, "").includes(literalText)];
 }
 
 export function createCableSearch(

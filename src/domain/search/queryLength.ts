@@ -5,6 +5,7 @@ import {
   type LengthUnit,
   roundForDisplay,
 } from "@/domain/length/length";
+import { normalizeDigits } from "@/domain/text";
 
 export interface QueryLength {
   lengthCm: number;
@@ -26,7 +27,7 @@ const THOUSANDS_SEPARATOR = /(?<=^[1-9]\d?)[.,](?=\d{3}(\D|$))/;
 
 /** Parses `words` as a number and its unit, such as "2m" or "6", "feet". */
 export function parseQueryLength(words: readonly string[]): QueryLength | undefined {
-  const [, numberText = "", unitText = ""] = QUANTITY.exec(words.join(" ")) ?? [];
+  const [, numberText = "", unitText = ""] = QUANTITY.exec(normalizeDigits(words.join(" "))) ?? [];
   const spelling = UNIT_SPELLINGS.find(({ pattern }) => pattern.test(unitText));
   const value = Number(numberText.replace(THOUSANDS_SEPARATOR, "").replace(",", "."));
   if (!spelling || Number.isNaN(value)) return undefined;

@@ -30,6 +30,8 @@ interface CableDiagramProps {
   /** Makes the tiles the pickers of the form. */
   onPressEnd?: (end: CableEnd) => void;
   invalidEnds?: readonly CableEnd[];
+  /** A row across the bottom of the card. */
+  footer?: ReactNode;
 }
 
 /** The large drawing of a cable: two connector faces joined by a line in its colour. */
@@ -38,6 +40,7 @@ export function CableDiagram({
   caption,
   onPressEnd,
   invalidEnds = [],
+  footer,
   ...ends
 }: CableDiagramProps): ReactElement {
   const { registry } = useLookups();
@@ -103,15 +106,16 @@ export function CableDiagram({
           <View style={styles.loopSpacer} />
           <View style={styles.caption}>{caption}</View>
         </View>
-        {renderEnd("endB")}
+        {renderEnd("endB")}{" "}
       </View>
+      {footer}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: 0 },
-  diagram: { flexDirection: "row" },
+  card: { padding: 0 },
+  diagram: { flexDirection: "row", marginHorizontal: spacing.lg, marginTop: spacing.lg },
   line: {
     position: "absolute",
     width: "100%",

@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 import { Path } from "react-native-svg";
-import { findCableColour } from "@/theme/cableColours";
+import { getCableLineStyle } from "@/theme/cableColours";
 import { palette } from "@/theme/tokens";
-
-const OUTLINE_WIDTH = 0.8;
 
 interface CableLineProps {
   path: string;
@@ -12,7 +10,7 @@ interface CableLineProps {
   colour: string | null;
 }
 
-/** The line of a drawn cable. Its outline keeps a black cable visible on the dark page. */
+/** The line of a drawn cable.  */
 export function CableLine({ path, width, colour }: CableLineProps): ReactElement {
   const lineProps = { d: path, fill: "none", strokeLinecap: "round" } as const;
   if (colour === null) {
@@ -25,14 +23,11 @@ export function CableLine({ path, width, colour }: CableLineProps): ReactElement
       />
     );
   }
+  const { fill, addedWidth, rim, rimWidth } = getCableLineStyle(colour);
   return (
     <>
-      <Path {...lineProps} stroke={palette.outline} strokeWidth={width + 2 * OUTLINE_WIDTH} />
-      <Path
-        {...lineProps}
-        stroke={findCableColour(colour) ?? palette.outline}
-        strokeWidth={width}
-      />
+      <Path {...lineProps} stroke={rim} strokeWidth={width + addedWidth + 2 * rimWidth} />
+      <Path {...lineProps} stroke={fill} strokeWidth={width + addedWidth} />
     </>
   );
 }

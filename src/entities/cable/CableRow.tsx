@@ -25,10 +25,11 @@ interface CableRowProps extends Partial<Pick<ListRowProps, InheritedProps>> {
 /** A cable in any list. Without `onPress`, it opens the Cable card. */
 export function CableRow({ cable, count = 1, onPress, ...rowProps }: CableRowProps): ReactElement {
   const openCableCard = useOpenCableCard();
-  const { subtitle, badge, label } = describeCable(cable, useLookups());
+  const { detail, subtitle, badge, label } = describeCable(cable, useLookups());
   return (
     <ListRow
       title={cable.name}
+      detail={detail}
       subtitle={subtitle}
       label={count > 1 ? `${label}, ${formatInteger(count)} of these` : label}
       badge={

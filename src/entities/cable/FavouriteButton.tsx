@@ -39,8 +39,10 @@ export function StarToggle({
 export function FavouriteButton({
   cable,
   variant = "plain",
+  onPress,
 }: {
   cable: Cable;
+  onPress?: () => void;
   variant?: StarToggleProps["variant"];
 }): ReactElement {
   const toggleFavourites = useToggleFavourites();
@@ -49,7 +51,10 @@ export function FavouriteButton({
       label={`Favourite ${cable.name}`}
       isFavourite={cable.favourite}
       variant={variant}
-      onToggle={() => toggleFavourites({ ids: [cable.id] })}
+      onToggle={() => {
+        onPress?.();
+        toggleFavourites({ ids: [cable.id] });
+      }}
     />
   );
 }

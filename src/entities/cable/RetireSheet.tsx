@@ -44,6 +44,7 @@ function RetireForm({ cables, onDone, onClose }: CableOverlayProps): ReactElemen
     >
       <Field label="Reason">
         <ChoiceChips
+          label="Reason"
           options={RETIRE_REASONS}
           labels={RETIRE_REASON_LABELS}
           value={reason.value}

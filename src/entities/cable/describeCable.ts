@@ -1,5 +1,10 @@
 import type { Lookups } from "@/data/lookups";
-import { type Cable, CONDITION_LABELS, RETIRE_REASON_LABELS } from "@/domain/cable/cable";
+import {
+  type Cable,
+  CONDITION_LABELS,
+  MAX_PURPOSE_LENGTH,
+  RETIRE_REASON_LABELS,
+} from "@/domain/cable/cable";
 import { formatConnectorPair } from "@/domain/connector/connectorRegistry";
 import { formatLength } from "@/domain/length/length";
 import { formatLocationPath } from "@/domain/location/location";
@@ -7,7 +12,9 @@ import { findCableColour } from "@/theme/cableColours";
 import { conditionTones, type Tone } from "@/theme/tokens";
 
 interface CableDescription {
-  /** The visible line under the name. */
+  /** The purpose, or else the first line of the notes. Empty when there is neither. */
+  detail: string;
+  /** The length and the location. */
   subtitle: string;
   /** The retirement reason, or a condition that needs attention. */
   badge: { text: string; tone: Tone } | undefined;
@@ -26,15 +33,26 @@ export function describeCable(
   { registry, locations, unitSystem }: Lookups,
 ): CableDescription {
   const ends = formatConnectorPair([cable.endA, cable.endB], registry);
-  const length = formatLength(cable.lengthCm, unitSystem);
+  const detail =
+    cable.purpose || (cable.notes.slice(0, MAX_PURPOSE_LENGTH).split(/[\r\n]/)[0] ?? "");
+  const length = cable.lengthCm === null ? "" : formatLength(cable.lengthCm, unitSystem);
   const location = formatLocationPath(locations, cable.locationId);
   const badge = getBadge(cable);
   // The thumbnail cannot draw a free-text colour, so the subtitle names it.
   const freeTextColour = findCableColour(cable.colour) ? "" : cable.colour;
   return {
+    detail,
     subtitle: [length, freeTextColour, location].filter(Boolean).join(" · "),
     badge,
-    label: [cable.name, ends !== cable.name && ends, cable.colour, length, badge?.text, location]
+    label: [
+      cable.name,
+      ends !== cable.name && ends,
+      detail,
+      cable.colour,
+      length,
+      badge?.text,
+      location,
+    ]
       .filter(Boolean)
       .join(", "),
   };

@@ -98,6 +98,7 @@ export function ConnectorForm({
       )}
       <Field label="Family">
         <ChoiceChips
+          label="Family"
           options={CONNECTOR_FAMILIES}
           labels={CONNECTOR_FAMILY_LABELS}
           value={family.value}

@@ -75,6 +75,7 @@ export function LocationForm({
       />
       <Field label="Kind" error={kind.fieldState.error?.message}>
         <IconChoiceGrid
+          label="Kind"
           options={LOCATION_KINDS}
           display={LOCATION_KIND_DISPLAY}
           columnCount={LOCATION_KINDS.length}

@@ -87,6 +87,7 @@ export function DeviceForm({ device, onSaved = navigateBack }: DeviceFormProps):
       />
       <Field label="Kind" error={kindState.error?.message}>
         <IconChoiceGrid
+          label="Kind"
           options={DEVICE_KINDS}
           display={DEVICE_KIND_DISPLAY}
           columnCount={5}

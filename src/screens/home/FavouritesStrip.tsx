@@ -6,6 +6,7 @@ import { Card } from "@/components/list/Card";
 import { SectionHeader } from "@/components/list/SectionHeader";
 import { useLookups } from "@/data/lookups";
 import type { Cable } from "@/domain/cable/cable";
+import { formatLength } from "@/domain/length/length";
 import { formatLocationPath } from "@/domain/location/location";
 import { CableThumbnail } from "@/entities/cable/CableThumbnail";
 import { useOpenCableCard } from "@/entities/cable/cableNavigation";
@@ -25,11 +26,18 @@ const FavouriteCard = memo(function FavouriteCard({ cable }: { cable: Cable }): 
       onPress={() => openCableCard(cable.id)}
     >
       <Card style={[styles.card, { width }]}>
-        <CableThumbnail endA={cable.endA} endB={cable.endB} colour={cable.colour} />
+        <View style={styles.topRow}>
+          <CableThumbnail endA={cable.endA} endB={cable.endB} colour={cable.colour} />
+          {cable.lengthCm !== null && (
+            <AppText variant="label" tone="secondary" align="right">
+              {formatLength(cable.lengthCm, lookups.unitSystem)}
+            </AppText>
+          )}
+        </View>
         <AppText variant="control" numberOfLines={1} style={styles.name}>
           {cable.name}
         </AppText>
-        <AppText variant="caption" tone="muted" numberOfLines={1}>
+        <AppText variant="caption" tone="muted" numberOfLines={1} ellipsizeMode="head">
           {formatLocationPath(lookups.locations, cable.locationId)}
         </AppText>
       </Card>
@@ -60,5 +68,6 @@ const styles = StyleSheet.create({
   strip: { marginHorizontal: -sizes.gutter },
   stripContent: { paddingHorizontal: sizes.gutter, gap: spacing.sm },
   card: { padding: spacing.sm + 2 },
+  topRow: { flexDirection: "row", justifyContent: "space-between", gap: spacing.xs },
   name: { marginTop: spacing.sm },
 });

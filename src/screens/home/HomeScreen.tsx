@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/controls/Button";
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from "@/components/controls/FloatingButton";
@@ -21,6 +21,7 @@ import { openCableForm, useOpenCableList } from "@/entities/cable/cableNavigatio
 import { StarredCableRow } from "@/entities/cable/StarredCableRow";
 import { openDeviceForm } from "@/entities/device/deviceNavigation";
 import { FavouritesStrip } from "./FavouritesStrip";
+import { useRowAnchor } from "./useRowAnchor";
 
 const CABLES_PER_CATEGORY = 5;
 
@@ -49,19 +50,16 @@ function CableOverview({
   activeCables: readonly Cable[];
   deviceCount: number;
 }): ReactElement {
-  const favourites = useMemo(() => activeCables.filter((cable) => cable.favourite), [activeCables]);
-  const sections = useMemo(
-    () =>
-      summarizeCategories(activeCables, CABLES_PER_CATEGORY).map((summary) => ({
-        key: summary.category,
-        header: <CategoryHeader {...summary} />,
-        rows: summary.newestCables,
-      })),
-    [activeCables],
-  );
+  const { listRef, anchorRows, onHeaderLayout, minContentHeight } = useRowAnchor();
+  const favourites = activeCables.filter((cable) => cable.favourite);
+  const sections = summarizeCategories(activeCables, CABLES_PER_CATEGORY).map((summary) => ({
+    key: summary.category,
+    header: <CategoryHeader {...summary} />,
+    rows: summary.newestCables,
+  }));
 
   const header = (
-    <View>
+    <View onLayout={onHeaderLayout}>
       <RowCard>
         <MenuRow
           icon="git-compare-outline"
@@ -81,10 +79,12 @@ function CableOverview({
   return (
     <>
       <SectionedList
+        ref={listRef}
+        minContentHeight={favourites.length > 0 ? minContentHeight : undefined}
         sections={sections}
         header={header}
         getRowKey={(cable) => cable.id}
-        renderRow={(cable) => <StarredCableRow cable={cable} />}
+        renderRow={(cable) => <StarredCableRow cable={cable} onStar={anchorRows} />}
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
       />
       <FloatingButton label="Add cable" onPress={openCableForm} />
@@ -94,7 +94,7 @@ function CableOverview({
 
 export function HomeScreen(): ReactElement {
   const { cables, devices } = useCatalogue();
-  const activeCables = useMemo(() => cables.filter(isActiveCable), [cables]);
+  const activeCables = cables.filter(isActiveCable);
 
   return (
     <TabScreen

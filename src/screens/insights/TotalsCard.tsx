@@ -36,18 +36,29 @@ function CountButton({
 export function TotalsCard({ statistics }: { statistics: CableStatistics }): ReactElement {
   const openCableList = useOpenCableList();
   const { amount, unit } = formatTotalLength(statistics.totalLengthCm, useLookups().unitSystem);
+  const unmeasuredText =
+    statistics.unmeasuredCount > 0 && `${formatInteger(statistics.unmeasuredCount)} not measured`;
+
   return (
     <Card style={styles.card}>
-      <Touchable label={`Total length, ${amount} ${unit}`} onPress={() => openCableList({})}>
+      <Touchable
+        label={[`Total length, ${amount} ${unit}`, unmeasuredText].filter(Boolean).join(", ")}
+        onPress={() => openCableList({})}
+      >
         <AppText variant="label" tone="secondary">
           Total length
         </AppText>
         <View style={styles.total}>
           <AppText variant="figure">{amount}</AppText>
           <AppText variant="title" tone="muted">
-            {unit}
-          </AppText>
+            {unit}{" "}
+          </AppText>{" "}
         </View>
+        {unmeasuredText && (
+          <AppText variant="caption" tone="muted">
+            {unmeasuredText}
+          </AppText>
+        )}
       </Touchable>
       <View style={styles.counts}>
         <CountButton

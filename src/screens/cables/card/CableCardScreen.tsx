@@ -14,7 +14,7 @@ import { useLookups } from "@/data/lookups";
 import { type Cable, CONDITION_LABELS, isActiveCable } from "@/domain/cable/cable";
 import { CATEGORY_LABELS } from "@/domain/cable/category";
 import type { Device } from "@/domain/device/device";
-import { formatDetailedLength } from "@/domain/length/length";
+import { formatDetailedLength, NOT_MEASURED_LABEL } from "@/domain/length/length";
 import { findRecord } from "@/domain/record";
 import { CableDiagram } from "@/entities/cable/CableDiagram";
 import { FavouriteButton } from "@/entities/cable/FavouriteButton";
@@ -22,6 +22,7 @@ import { conditionTones, spacing } from "@/theme/tokens";
 import { CableActions } from "./CableActions";
 import { CableDetails } from "./CableDetails";
 import { FitsSection } from "./FitsSection";
+import { LocationLink } from "./LocationLink";
 import { RetirementSection } from "./RetirementSection";
 
 function CableCard({ cable, devices }: { cable: Cable; devices: readonly Device[] }): ReactElement {
@@ -68,9 +69,12 @@ function CableCard({ cable, devices }: { cable: Cable; devices: readonly Device[
           colour={cable.colour}
           caption={
             <AppText variant="label" tone="muted" align="center" style={styles.length}>
-              {formatDetailedLength(cable.lengthCm, unitSystem)}
+              {cable.lengthCm === null
+                ? NOT_MEASURED_LABEL
+                : formatDetailedLength(cable.lengthCm, unitSystem)}{" "}
             </AppText>
           }
+          footer={<LocationLink locationId={cable.locationId} />}
         />
         <View>
           <CableActions cable={cable} />

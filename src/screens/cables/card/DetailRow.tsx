@@ -1,8 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/controls/AppText";
-import { Icon } from "@/components/controls/Icon";
-import { Touchable } from "@/components/controls/Touchable";
 import { sizes, spacing } from "@/theme/tokens";
 
 interface DetailRowProps {
@@ -10,31 +8,21 @@ interface DetailRowProps {
   /** An empty value reads "Not set". */
   value: string;
   leading?: ReactNode;
-  onPress?: () => void;
 }
 
 /** A field of the Cable card. A value too long for the line wraps below its label. */
-export function DetailRow({ label, value, leading, onPress }: DetailRowProps): ReactElement {
+export function DetailRow({ label, value, leading }: DetailRowProps): ReactElement {
   const text = value || "Not set";
-  const content = (
-    <>
+
+  return (
+    <View accessible aria-label={`${label}, ${text}`} style={styles.row}>
       <AppText tone="muted">{label}</AppText>
       <View style={styles.value}>
         {leading}
-        <AppText tone={value ? "primary" : "muted"} selectable={!onPress}>
+        <AppText tone={value ? "primary" : "muted"} selectable>
           {text}
         </AppText>
-        {onPress && <Icon name="chevron-forward" size={18} tone="muted" />}
       </View>
-    </>
-  );
-  return onPress ? (
-    <Touchable label={`${label}, ${text}`} onPress={onPress} style={styles.row}>
-      {content}
-    </Touchable>
-  ) : (
-    <View accessible aria-label={`${label}, ${text}`} style={styles.row}>
-      {content}
     </View>
   );
 }

@@ -9,76 +9,88 @@ import { FormScreen } from "@/components/form/FormScreen";
 import { TextField } from "@/components/form/TextField";
 import { useFormScroll } from "@/components/form/useFormScroll";
 import { useFormSubmit } from "@/components/form/useFormSubmit";
-import type { ClosingAction } from "@/components/form/useSubmitLock";
 import { useUnsavedChangesGuard } from "@/components/form/useUnsavedChangesGuard";
+import type { ToastContent } from "@/components/overlay/toast";
 import { navigateBack } from "@/components/screen/navigation";
 import type { Mutate } from "@/data/catalogueMutation";
 import { useLookups } from "@/data/lookups";
+import { CONDITION_LABELS, CONDITIONS, MAX_PURPOSE_LENGTH } from "@/domain/cable/cable";
 import {
-  type CableFields,
-  CONDITION_LABELS,
-  CONDITIONS,
-  MAX_PURPOSE_LENGTH,
-} from "@/domain/cable/cable";
-import {
+  type CableFormOutput,
   type CableFormValues,
   createBlankCableForm,
   createCableFormSchema,
 } from "@/domain/cable/cableForm";
 import type { CableRevision } from "@/domain/cable/cableRevision";
+import { formatLength, NOT_MEASURED_LABEL } from "@/domain/length/length";
+import { createBlankLength } from "@/domain/length/lengthField";
 import { MAX_NOTES_LENGTH } from "@/domain/record";
 import { StarToggle } from "@/entities/cable/FavouriteButton";
+import { describeCableWrite, useUndoToast } from "@/entities/cable/useUndoToast";
 import { ColourField } from "./ColourField";
+import { CountField } from "./CountField";
 import { CategoryField, NameField } from "./DerivedFields";
 import { EndsField } from "./EndsField";
 import { LengthField } from "./LengthField";
 import { LocationField } from "./LocationField";
 
 interface CableFormProps {
-  title: string;
   initialValues: CableFormValues;
-  /** The exact length of the cable that `initialValues` came from. */
-  sourceLengthCm?: number;
-  saveCable: Mutate<CableFields, CableRevision[]>;
-  /** Offers "Save and add another", and receives the values that the next form starts with. */
+  saveCables: Mutate<CableFormOutput, CableRevision[]>;
+  /** Leaves the form after Save. */
+  onSaved?: (revisions: CableRevision[]) => void;
+  /** Makes this the form of a new cable, and receives the values that the next form starts with. */
   onAddAnother?: (initialValues: CableFormValues) => void;
 }
 
 export function CableForm({
-  title,
   initialValues,
-  sourceLengthCm,
-  saveCable,
+  saveCables,
+  onSaved = navigateBack,
   onAddAnother,
 }: CableFormProps): ReactElement {
   const { registry, unitSystem } = useLookups();
-  const form = useForm<CableFormValues, unknown, CableFields>({
-    resolver: zodResolver(createCableFormSchema(registry, unitSystem, sourceLengthCm)),
+  const createUndoToast = useUndoToast();
+  const form = useForm<CableFormValues, unknown, CableFormOutput>({
+    resolver: zodResolver(createCableFormSchema(registry)),
     defaultValues: initialValues,
   });
   const { control } = form;
   const scroll = useFormScroll();
   const { submitForm, ...formState } = useFormSubmit(form, scroll.scrollToFirstError);
   const { discardDialog, leaveScreen } = useUnsavedChangesGuard(formState);
+  const isNew = onAddAnother !== undefined;
 
-  const saveAndClose = (fields: CableFields): ClosingAction<CableRevision[]> => ({
-    perform: () => saveCable(fields),
-    getToast: () => ({ title: "Cable saved" }),
-    close: () => leaveScreen(navigateBack),
-  });
+  function createToast(
+    { fields, count }: CableFormOutput,
+    revisions: CableRevision[],
+  ): ToastContent {
+    const title = describeCableWrite(count, "saved");
+    const length =
+      fields.lengthCm === null ? NOT_MEASURED_LABEL : formatLength(fields.lengthCm, unitSystem);
+    return {
+      ...(count > 1 ? createUndoToast(title, revisions) : { title }),
+      detail: `${fields.name} · ${length}`,
+    };
+  }
 
-  const saveAndAddAnother = (fields: CableFields): ClosingAction<CableRevision[]> => ({
-    perform: () => saveCable(fields),
-    getToast: () => ({ title: `${fields.name} saved` }),
-    close() {
-      Keyboard.dismiss();
-      onAddAnother?.({
-        ...createBlankCableForm(unitSystem),
-        locationId: fields.locationId,
-        length: { text: "", unit: form.getValues("length").unit },
-      });
-    },
-  });
+  function saveForm(close: (revisions: CableRevision[]) => void): void {
+    submitForm<CableRevision[]>((output) => ({
+      perform: () => saveCables(output),
+      getToast: (revisions) => createToast(output, revisions),
+      close,
+    }));
+  }
+
+  function startAnother(): void {
+    const { locationId, length } = form.getValues();
+    Keyboard.dismiss();
+    onAddAnother?.({
+      ...createBlankCableForm(unitSystem),
+      locationId,
+      length: createBlankLength(unitSystem, length.chosenUnit),
+    });
+  }
 
   const favouriteToggle = (
     <Controller
@@ -96,19 +108,28 @@ export function CableForm({
   );
   const footer = (
     <ButtonRow sizing="content">
-      {onAddAnother && (
+      {isNew && (
         <Button
           variant="secondary"
           label="Save and add another"
-          onPress={() => submitForm(saveAndAddAnother)}
+          onPress={() => saveForm(startAnother)}
         />
       )}
-      <Button label="Save" isBusy={formState.isBusy} onPress={() => submitForm(saveAndClose)} />
+      <Button
+        label="Save"
+        isBusy={formState.isBusy}
+        onPress={() => saveForm((revisions) => leaveScreen(() => onSaved(revisions)))}
+      />
     </ButtonRow>
   );
 
   return (
-    <FormScreen title={title} actions={favouriteToggle} scroll={scroll} footer={footer}>
+    <FormScreen
+      title={isNew ? "Add cable" : "Edit cable"}
+      actions={favouriteToggle}
+      scroll={scroll}
+      footer={footer}
+    >
       <EndsField control={control} />
       <View onLayout={scroll.trackField("length")}>
         <LengthField control={control} />
@@ -116,6 +137,11 @@ export function CableForm({
       <View onLayout={scroll.trackField("colour")}>
         <ColourField control={control} />
       </View>
+      {isNew && (
+        <View onLayout={scroll.trackField("count")}>
+          <CountField control={control} />
+        </View>
+      )}
       <Field label="Condition">
         <Controller
           control={control}

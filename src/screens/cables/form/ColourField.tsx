@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { Chip } from "@/components/controls/Chip";
+import { RadioGroup } from "@/components/controls/RadioGroup";
 import { Touchable } from "@/components/controls/Touchable";
 import { Field } from "@/components/form/Field";
 import { TextField } from "@/components/form/TextField";
@@ -14,23 +15,31 @@ import type { CableFieldProps } from "./cableFormControl";
 export function ColourField({ control }: CableFieldProps): ReactElement {
   const { field } = useController({ control, name: "colour" });
   const [isFreeText, setIsFreeText] = useState(field.value !== "" && !findCableColour(field.value));
+  // The typed colour, which a swatch replaces in the form and "Other" brings back.
+  const [typedColour, setTypedColour] = useState("");
   const selectedValue = isFreeText ? undefined : findCableColour(field.value);
 
-  function selectColour(colour: string, shouldUseFreeText: boolean): void {
-    setIsFreeText(shouldUseFreeText);
-    field.onChange(colour);
+  function selectSwatch(name: string): void {
+    if (isFreeText) setTypedColour(field.value);
+    setIsFreeText(false);
+    field.onChange(name);
+  }
+
+  function selectFreeText(): void {
+    if (!isFreeText) field.onChange(typedColour);
+    setIsFreeText(true);
   }
 
   return (
     <Field label="Colour" hint={selectedValue ? field.value : "Optional"}>
-      <View style={styles.swatches}>
+      <RadioGroup label="Colour" style={styles.swatches}>
         {CABLE_COLOURS.map(({ name, value }) => (
           <Touchable
             key={name}
             label={name}
             role="radio"
             aria-checked={value === selectedValue}
-            onPress={() => selectColour(value === selectedValue ? "" : name, false)}
+            onPress={() => selectSwatch(value === selectedValue ? "" : name)}
             style={styles.cell}
           >
             <View style={[styles.ring, value === selectedValue && styles.selectedRing]}>
@@ -44,10 +53,10 @@ export function ColourField({ control }: CableFieldProps): ReactElement {
             text="Other…"
             label="Other colour"
             isSelected={isFreeText}
-            onPress={() => selectColour(isFreeText ? field.value : "", true)}
+            onPress={selectFreeText}
           />
-        </View>
-      </View>
+        </View>{" "}
+      </RadioGroup>{" "}
       {isFreeText && (
         <TextField
           control={control}

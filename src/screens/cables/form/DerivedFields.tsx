@@ -37,6 +37,7 @@ export function CategoryField({ control }: CableFieldProps): ReactElement {
   return (
     <Field label="Category" hint={field.value === null ? "Follows end A" : undefined}>
       <ChoiceChips
+        label="Category"
         options={CATEGORIES}
         labels={CATEGORY_LABELS}
         value={field.value ?? defaultCategory}

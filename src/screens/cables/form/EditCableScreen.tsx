@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { NotFoundScreen } from "@/components/screen/NotFoundScreen";
+import { RecordScreen } from "@/components/screen/RecordScreen";
 import { useRouteParam } from "@/components/screen/useRouteParam";
 import { useEditCables } from "@/data/cableMutations";
 import { useCatalogue } from "@/data/catalogueQuery";
@@ -13,13 +13,16 @@ export function EditCableScreen(): ReactElement {
   const { registry, unitSystem } = useLookups();
   const editCables = useEditCables();
 
-  if (!cable) return <NotFoundScreen subject="Cable" />;
   return (
-    <CableForm
-      title="Edit cable"
-      initialValues={createPrefilledCableForm(cable, registry, unitSystem)}
-      sourceLengthCm={cable.lengthCm}
-      saveCable={(fields) => editCables({ ids: [cable.id], fields })}
+    <RecordScreen
+      subject="Cable"
+      record={cable}
+      renderRecord={(record) => (
+        <CableForm
+          initialValues={createPrefilledCableForm(record, registry, unitSystem)}
+          saveCables={({ fields }) => editCables({ ids: [record.id], fields })}
+        />
+      )}
     />
   );
 }

@@ -1,19 +1,15 @@
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
-import { Chip } from "@/components/controls/Chip";
-import { ChipScroller } from "@/components/controls/ChipScroller";
+import { Chip, ChipWrap } from "@/components/controls/Chip";
+import { RadioGroup } from "@/components/controls/RadioGroup";
 import { SegmentedControl } from "@/components/controls/SegmentedControl";
 import { Field, FieldError } from "@/components/form/Field";
 import { InputBox } from "@/components/form/InputBox";
 import { useLookups } from "@/data/lookups";
-import type { LengthUnit } from "@/domain/length/length";
-import {
-  createLengthInput,
-  INPUT_UNITS,
-  PRESET_LENGTHS_CM,
-  parseLength,
-} from "@/domain/length/lengthInput";
+import { type LengthUnit, NOT_MEASURED_LABEL } from "@/domain/length/length";
+import { setExactLength, setLengthUnit, setTypedLength } from "@/domain/length/lengthField";
+import { INPUT_UNITS, PRESET_LENGTHS_CM, parseLength } from "@/domain/length/lengthInput";
 import { spacing } from "@/theme/tokens";
 import type { CableFieldProps } from "./cableFormControl";
 
@@ -24,14 +20,17 @@ export function LengthField({ control }: CableFieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name: "length" });
   const parsedLength = parseLength(field.value);
 
-  function renderPreset(lengthCm: number): ReactElement {
-    const input = createLengthInput(lengthCm, system);
+  const { exactLengthCm = parsedLength.isValid ? parsedLength.lengthCm : undefined } = field.value;
+
+  function renderPreset(lengthCm: number | null): ReactElement {
+    const preset = setExactLength(field.value, lengthCm, system);
     return (
       <Chip
+        key={lengthCm}
         role="radio"
-        text={`${input.text} ${input.unit}`}
-        isSelected={parsedLength.isValid && parsedLength.lengthCm === lengthCm}
-        onPress={() => field.onChange(input)}
+        text={lengthCm === null ? NOT_MEASURED_LABEL : `${preset.text} ${preset.unit}`}
+        isSelected={lengthCm === exactLengthCm}
+        onPress={() => field.onChange(preset)}
       />
     );
   }
@@ -42,10 +41,10 @@ export function LengthField({ control }: CableFieldProps): ReactElement {
         <View style={styles.input}>
           <InputBox
             label="Length"
-            placeholder="Type, or pick below"
+            placeholder={exactLengthCm === null ? NOT_MEASURED_LABEL : "Type, or pick below"}
             inputMode="decimal"
             value={field.value.text}
-            onChangeText={(text) => field.onChange({ ...field.value, text })}
+            onChangeText={(text) => field.onChange(setTypedLength(field.value, text))}
             isInvalid={fieldState.invalid}
           />
         </View>
@@ -55,12 +54,14 @@ export function LengthField({ control }: CableFieldProps): ReactElement {
             options={INPUT_UNITS[system]}
             labels={UNIT_LABELS}
             value={field.value.unit}
-            onChange={(unit) => field.onChange({ ...field.value, unit })}
+            onChange={(unit) => field.onChange(setLengthUnit(field.value, unit))}
           />
         </View>
       </View>
       <FieldError message={fieldState.error?.message} />
-      <ChipScroller items={PRESET_LENGTHS_CM[system]} getKey={String} renderChip={renderPreset} />
+      <RadioGroup label="Length presets">
+        <ChipWrap>{[null, ...PRESET_LENGTHS_CM[system]].map(renderPreset)}</ChipWrap>
+      </RadioGroup>
     </Field>
   );
 }

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { NotFoundScreen } from "@/components/screen/NotFoundScreen";
 import { useRouteParam } from "@/components/screen/useRouteParam";
@@ -9,15 +10,9 @@ import {
   createBlankCableForm,
   createPrefilledCableForm,
 } from "@/domain/cable/cableForm";
+import type { CableRevision } from "@/domain/cable/cableRevision";
 import { findRecord } from "@/domain/record";
 import { CableForm } from "./CableForm";
-
-interface FormStart {
-  /** The number of cables saved on this screen. A new value remounts the form. */
-  savedCount: number;
-  initialValues: CableFormValues;
-  sourceLengthCm?: number;
-}
 
 /** Returns a blank form with the ends and location of the route, where those exist. */
 function useBlankFormFromRoute(): CableFormValues {
@@ -31,33 +26,34 @@ function useBlankFormFromRoute(): CableFormValues {
   };
 }
 
+function openSavedCard([revision]: CableRevision[]): void {
+  if (revision) router.replace(`/cables/${revision.id}`);
+}
+
 export function NewCableScreen(): ReactElement {
   const { cables } = useCatalogue();
   const { registry, unitSystem } = useLookups();
   const createCables = useCreateCables();
   const blankValues = useBlankFormFromRoute();
   const duplicateId = useRouteParam("duplicateId");
-  const original = findRecord(cables, duplicateId);
 
-  const [start, setStart] = useState<FormStart>(() => ({
-    savedCount: 0,
-    initialValues: original
-      ? createPrefilledCableForm(original, registry, unitSystem)
-      : blankValues,
-    sourceLengthCm: original?.lengthCm,
-  }));
+  // A new `key` remounts the form. `initialValues` is undefined when the original does not exist.
+  const [{ key, initialValues }, setFormInstance] = useState(() => {
+    const original = findRecord(cables, duplicateId);
+    const copiedValues = original && createPrefilledCableForm(original, registry, unitSystem);
+    return { key: 0, initialValues: duplicateId === undefined ? blankValues : copiedValues };
+  });
 
-  if (duplicateId !== undefined && !original) return <NotFoundScreen subject="Cable" />;
+  if (!initialValues) return <NotFoundScreen subject="Cable" />;
+
   return (
     <CableForm
-      key={start.savedCount}
-      title="Add cable"
-      initialValues={start.initialValues}
-      sourceLengthCm={start.sourceLengthCm}
-      saveCable={(fields) => createCables({ fields, count: 1 })}
-      onAddAnother={(initialValues) =>
-        setStart({ savedCount: start.savedCount + 1, initialValues })
-      }
+      key={key}
+      initialValues={initialValues}
+      saveCables={createCables}
+      // Going back would show the original's card, which the user would take for the copy's.
+      onSaved={duplicateId === undefined ? undefined : openSavedCard}
+      onAddAnother={(nextValues) => setFormInstance({ key: key + 1, initialValues: nextValues })}
     />
   );
 }

@@ -1,8 +1,7 @@
 import type { Control } from "react-hook-form";
-import type { CableFields } from "@/domain/cable/cable";
-import type { CableFormValues } from "@/domain/cable/cableForm";
+import type { CableFormOutput, CableFormValues } from "@/domain/cable/cableForm";
 
 /** The props of every field of the cable form. */
 export interface CableFieldProps {
-  control: Control<CableFormValues, unknown, CableFields>;
+  control: Control<CableFormValues, unknown, CableFormOutput>;
 }
