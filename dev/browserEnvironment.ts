@@ -1,9 +1,10 @@
-import type { TextProps } from "react-native";
+import type { SwitchProps, TextProps } from "react-native";
 import {
   AccessibilityInfo,
   BackHandler,
   Dimensions,
   type ScaledSize,
+  Switch,
   Text,
   TextInput,
 } from "react-native";
@@ -17,11 +18,13 @@ const PHONE_CSS = `
   /* A phone draws no scrollbar gutter, and the app draws the focus border of an input itself. */
   * { scrollbar-width: none; }
   input, textarea { outline: none; }
+  /* A phone does not adjust the scroll offset when content above it changes. */
+  * { overflow-anchor: none; }
   /* A browser scrolls a clipped view to reveal a focused child, which would shift a sheet. */
   div[style*="overflow: hidden"] { overflow: clip !important; }
   /* On a phone a covered screen keeps its layout. Without one, FlashList measures its rows as
      0 high and mounts all of them. */
-  div[style*="display: none"] { display: flex !important; visibility: hidden; }
+  div[style*="display: none"]:not(:has(> [role=tablist])) { display: flex !important; visibility: hidden; }
   /* A right-to-left line overflows at its start. The marks keep its text in order. */
   [data-ellipsize=head] { direction: rtl; text-align: left !important; }
   [data-ellipsize=head]::before, [data-ellipsize=head]::after { content: "\\200e"; }
@@ -68,15 +71,11 @@ function suppressClickAfterDrag(): void {
   window.addEventListener("click", filterClick, { capture: true });
 }
 
-/** react-native-web ignores `ellipsizeMode`, so this exposes it to the style rules. */
-function patchTextEllipsis(): void {
-  const renderText = Reflect.get(Text, "render");
-  Object.assign(Text, {
-    render: (props: TextProps, ref: unknown) =>
-      renderText(
-        props.ellipsizeMode ? { ...props, dataSet: { ellipsize: props.ellipsizeMode } } : props,
-        ref,
-      ),
+/** Adds props that only react-native-web knows to every element of one of its components. */
+function addWebProps<Props>(component: object, getWebProps: (props: Props) => object): void {
+  const render = Reflect.get(component, "render");
+  Object.assign(component, {
+    render: (props: Props, ref: unknown) => render({ ...props, ...getWebProps(props) }, ref),
   });
 }
 
@@ -88,7 +87,10 @@ export function patchBrowserEnvironment(): void {
   AccessibilityInfo.isScreenReaderEnabled = async () => false;
   document.head.append(Object.assign(document.createElement("style"), { textContent: PHONE_CSS }));
   patchDimensions();
-  patchTextEllipsis();
+  addWebProps<TextProps>(Text, ({ ellipsizeMode }) =>
+    ellipsizeMode ? { dataSet: { ellipsize: ellipsizeMode } } : {},
+  );
+  addWebProps<SwitchProps>(Switch, ({ thumbColor }) => ({ activeThumbColor: thumbColor }));
   patchBackHandler();
   suppressClickAfterDrag();
 }

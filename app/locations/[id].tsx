@@ -1,1 +1,1 @@
-export { LocationCablesScreen as default } from "@/screens/locations/LocationCablesScreen";
+export { LocationScreen as default } from "@/screens/locations/LocationScreen";

@@ -19,6 +19,9 @@ const VIEWS = [
   ["/compatibility?deviceId=camera&otherDeviceId=laptop"],
   ["/locations", "Add location"],
   ["/locations/study"],
+  ["/locations/camping-box", "Move cables here"],
+  ["/devices/laptop", "Connect to another device"],
+  ["/cables/new"],
   ["/insights"],
   ["/settings"],
 ];

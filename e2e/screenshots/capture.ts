@@ -44,3 +44,21 @@ export async function scrollToEnd(page: Page) {
   await page.mouse.move(160, 400);
   await page.mouse.wheel(0, 10_000);
 }
+
+/** A browser has no text size setting that React Native sees, so this scales the style rules. */
+export function doubleTextSize(page: Page) {
+  return page.evaluate(() => {
+    for (const element of document.querySelectorAll<HTMLElement>(
+      "[dir=auto], [dir=auto] > span, input, textarea",
+    )) {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      if (element.dataset.scaled || fontFamily.includes("ionicons")) continue;
+      // Mirrors the scale limits of the theme: display and figure, title, and tab label.
+      const limits: Record<string, number> = { "30px": 1.3, "44px": 1.3, "24px": 1.5, "11px": 1.2 };
+      const scale = limits[fontSize] ?? 2;
+      element.dataset.scaled = "true";
+      element.style.fontSize = `calc(${fontSize} * ${scale})`;
+      if (lineHeight !== "normal") element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+    }
+  });
+}

@@ -1,10 +1,9 @@
-import type { Page } from "@playwright/test";
 import { BUILT_IN_CONNECTORS } from "@/domain/connector/builtInConnectors";
 import { createDemoCatalogue } from "../../dev/samples/demoCatalogue";
 import { createSampleDevice } from "../../dev/samples/sampleRecords";
 import { openSheet } from "../support/actions";
 import { importCatalogue } from "../support/catalogues";
-import { test } from "./capture";
+import { doubleTextSize, test } from "./capture";
 
 const FILLER = " that came with the second-hand monitor from the old office upstairs on the left";
 
@@ -16,7 +15,7 @@ const ROUTES = {
   devices: "/devices",
   "device-detail": "/devices/dock",
   "device-form": "/devices/laptop/edit",
-  check: "/compatibility?deviceId=laptop&otherDeviceId=tv",
+  check: "/compatibility?deviceId=macbook&otherDeviceId=tv",
   locations: "/locations",
   insights: "/insights",
   settings: "/settings",
@@ -44,24 +43,6 @@ function createDeviceWithManyPorts() {
     "other",
     Object.fromEntries(connectors.map(({ key }) => [key, 2])),
   );
-}
-
-/** A browser has no text size setting that React Native sees, so this scales the style rules. */
-function doubleTextSize(page: Page) {
-  return page.evaluate(() => {
-    for (const element of document.querySelectorAll<HTMLElement>(
-      "[dir=auto], [dir=auto] > span, input, textarea",
-    )) {
-      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-      if (element.dataset.scaled || fontFamily.includes("ionicons")) continue;
-      // Mirrors the scale limits of the theme: display and figure, title, and tab label.
-      const limits: Record<string, number> = { "30px": 1.3, "44px": 1.3, "24px": 1.5, "11px": 1.2 };
-      const scale = limits[fontSize] ?? 2;
-      element.dataset.scaled = "true";
-      element.style.fontSize = `calc(${fontSize} * ${scale})`;
-      if (lineHeight !== "normal") element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
-    }
-  });
 }
 
 const VARIANTS = [

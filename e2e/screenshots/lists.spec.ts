@@ -33,12 +33,19 @@ test("filters", async ({ page, capture }) => {
   }
   await fillField(page, "Shortest length in cm", "100");
   await capture("filter-sheet");
+  await getControl(page, "switch", "Favourites only").click();
+  await fillField(page, "Longest length in cm", "50");
+  await capture("filter-sheet-error");
+  await fillField(page, "Longest length in cm", "");
   await pressButton(page, /^Show/);
   await waitForSheetToClose(page);
   await capture("cables-filtered");
   await fillField(page, "Search cables", "scart");
   await getText(page, "No cables match").waitFor();
   await capture("cables-no-match");
+  await fillField(page, "Search cables", "lightning");
+  await getText(page, "1 retired cable matches").waitFor();
+  await capture("cables-hidden-matches");
 });
 
 test("Locations", async ({ page, capture }) => {

@@ -47,6 +47,16 @@ test("a catalogue of retired cables", async ({ page, capture }) => {
   await capture("second-device-picker-empty");
 });
 
+test("a catalogue with no locations", async ({ page, capture }) => {
+  await importCatalogue(page, {
+    ...demo,
+    cables: [{ ...demo.cables[0], locationId: null }],
+    locations: [],
+  });
+  await page.goto("/locations");
+  await capture("locations-only-unassigned");
+});
+
 test("Settings", async ({ page, capture }) => {
   await page.goto("/settings?sample=demo");
   await capture("settings");
@@ -59,6 +69,17 @@ test("Settings", async ({ page, capture }) => {
   await pressButton(page, /^Erase all data/);
   await fillField(page, "Type ERASE to confirm", "ERASE");
   await capture("erase-dialog");
+  await page.goto("/settings?sample=demo");
+  await chooseImportFile(page, createImportContent({ ...demo, cables: [] }));
+  await pressButton(page, "Replace");
+  await capture("settings-after-import");
+  await pressButton(page, /^Undo last import/);
+  await capture("undo-import-dialog");
+  await page.goto("/settings?sample=demo&fault=busy");
+  await chooseImportFile(page, createImportContent(demo));
+  await pressButton(page, "Replace");
+  // The spinner never gives the stable frame that `capture` waits for.
+  await page.screenshot({ path: "screenshots/import-busy.png" });
 });
 
 test("custom connectors", async ({ page, capture }) => {

@@ -50,6 +50,13 @@ test("connector picker without a match", async ({ page, capture }) => {
   await capture("connector-picker-no-match");
   await pressButton(page, "Add this connector");
   await capture("connector-picker-new");
+  await fillField(page, "Connector name", "USB C");
+  await capture("connector-picker-duplicate");
+  await page.goto("/cables/new?endA=hdmi-socket");
+  await openSheet(page, /^End A/);
+  await capture("connector-picker-current");
+  await fillField(page, "Search connectors", "hdmi 2.1");
+  await capture("connector-picker-search");
 });
 
 test("Cable card", async ({ page, capture }) => {
@@ -64,6 +71,8 @@ test("Cable card", async ({ page, capture }) => {
   await capture("toast-success");
   await page.goto("/cables/cable-3?sample=demo");
   await capture("cable-card-end", scrollToEnd);
+  await page.goto("/cables/cable-21?sample=demo");
+  await capture("cable-card-unmatched-end");
   await page.goto("/cables/cable-17?sample=demo");
   await capture("cable-card-retired");
   await pressButton(page, "Delete");
@@ -75,6 +84,8 @@ test("Devices", async ({ page, capture }) => {
   await capture("devices-empty");
   await pressButton(page, "Add device");
   await capture("device-form-blank");
+  await pressButton(page, "Save");
+  await capture("device-form-errors");
   await page.goto("/devices?sample=demo");
   await capture("devices");
   await page.goto("/devices/laptop/edit?sample=demo");

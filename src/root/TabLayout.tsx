@@ -42,6 +42,7 @@ export function TabLayout(): ReactElement {
       screenOptions={{
         headerShown: false,
         tabBarStyle,
+        tabBarItemStyle: { paddingTop: 2 },
         tabBarLabelPosition: "below-icon",
         tabBarButton: (props) => (
           <PlatformPressable

@@ -4,6 +4,7 @@ export const palette = {
   background: "#0F0E0D",
   surface: "#1A1816",
   surfaceRaised: "#272320",
+  checkedSurface: "#2C221C",
   border: "#2E2A26",
   borderStrong: "#463F39",
   outline: "#857B72",

@@ -37,3 +37,5 @@ export const fontScaleLimits: Partial<Record<TextVariant, number>> = {
   title: 1.5,
   tab: 1.2,
 };
+
+export const MAX_HEADER_FONT_SCALE = 1.3;

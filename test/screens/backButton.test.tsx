@@ -131,3 +131,25 @@ describe.each([
     expect(screen.getByRole("button", { name: confirmLabel })).toBeBusy();
   });
 });
+
+describe.each(["/cables", "/locations/unassigned"])("in selection mode on %s", (url) => {
+  beforeEach(async () => {
+    await renderApp(url, records);
+    await pressButton("Select");
+    await pressButton("Select all");
+  });
+
+  it("Back leaves that mode and stays on the screen", async () => {
+    await pressBackButton();
+
+    expectButton("Select");
+  });
+
+  it("Back closes a sheet and keeps the selection", async () => {
+    await pressButton("Move");
+
+    await pressBackButton();
+
+    expectText("1 selected");
+  });
+});

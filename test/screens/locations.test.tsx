@@ -166,3 +166,9 @@ it("lists Unassigned when there are cables but no locations", async () => {
 
   expectButton("Unassigned, Cables with no location, 1 cable");
 });
+
+it("lists the containers of a room with their cables", async () => {
+  await renderLocation(room);
+
+  expectButton("Drawer 2, Drawer in Study, 2 cables");
+});

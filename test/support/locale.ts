@@ -1,10 +1,11 @@
 const { Collator, DateTimeFormat, NumberFormat } = Intl;
 
-/** Sets the locale of every formatter and collator that is constructed without one. */
-export function setDefaultLocale(defaultLocale: string) {
+/** Sets the locale and time zone of every formatter and collator that is constructed without one. */
+export function setDefaultLocale(defaultLocale: string, timeZone?: string) {
   for (const [name, formatter] of Object.entries({ Collator, DateTimeFormat, NumberFormat })) {
     Intl[name] = new Proxy(formatter, {
-      construct: (target, [locale = defaultLocale, options]) => new target(locale, options),
+      construct: (target, [locale = defaultLocale, options]) =>
+        new target(locale, { timeZone, ...options }),
     });
   }
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { sizes, spacing } from "@/theme/tokens";
+import { MAX_FONT_SCALE } from "@/theme/typography";
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
 
@@ -9,12 +10,19 @@ interface TextButtonProps {
   /** The accessible name, when `text` is ambiguous without its surroundings. */
   label?: string;
   onPress: () => void;
+  /** Limits the growth of the text, for a header. */
+  maxFontScale?: number;
 }
 
-export function TextButton({ text, label = text, onPress }: TextButtonProps): ReactElement {
+export function TextButton({
+  text,
+  label = text,
+  onPress,
+  maxFontScale = MAX_FONT_SCALE,
+}: TextButtonProps): ReactElement {
   return (
     <Touchable label={label} onPress={onPress} style={styles.button}>
-      <AppText variant="action" tone="accent" align="center">
+      <AppText variant="action" tone="accent" align="center" maxFontSizeMultiplier={maxFontScale}>
         {text}
       </AppText>
     </Touchable>

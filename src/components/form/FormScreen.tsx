@@ -2,7 +2,8 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { ScreenFooter, StackScreen, type StackScreenProps } from "@/components/screen/Screen";
+import { StackScreen, type StackScreenProps } from "@/components/screen/Screen";
+import { ScreenFooter } from "@/components/screen/ScreenFooter";
 import { sizes, spacing } from "@/theme/tokens";
 import type { FormScroll } from "./useFormScroll";
 

@@ -3,10 +3,10 @@ import { Pressable, type PressableProps, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/controls/AppText";
 import { useDoubleTapGuard } from "@/components/controls/DoubleTapGuard";
 import { Icon } from "@/components/controls/Icon";
-import { palette, sizes, spacing } from "@/theme/tokens";
+import { cornerRadius, palette, sizes, spacing } from "@/theme/tokens";
 
 export interface ListRowProps
-  extends Pick<PressableProps, "accessibilityActions" | "onAccessibilityAction"> {
+  extends Pick<PressableProps, "accessibilityActions" | "onAccessibilityAction" | "onLongPress"> {
   title: string;
   /** The accessible name: everything that the row shows, in words. */
   label: string;
@@ -21,6 +21,8 @@ export interface ListRowProps
   accessory?: ReactNode;
   /** Makes the row one option of a single choice, with a tick in place of the chevron. */
   isSelected?: boolean;
+  /** Makes the row one option of a multiple choice, with a round box in place of the chevron. */
+  isChecked?: boolean;
   /** Names the row's action, in place of the chevron. */
   actionText?: string;
   isIndented?: boolean;
@@ -28,8 +30,16 @@ export interface ListRowProps
 
 function RowIndicator({
   isSelected,
+  isChecked,
   actionText,
-}: Pick<ListRowProps, "isSelected" | "actionText">): ReactElement | null {
+}: Pick<ListRowProps, "isSelected" | "isChecked" | "actionText">): ReactElement | null {
+  if (isChecked !== undefined) {
+    return (
+      <View style={[styles.box, isChecked && styles.checkedBox]}>
+        {isChecked && <Icon name="checkmark" size={16} tone="onAccent" />}
+      </View>
+    );
+  }
   if (actionText !== undefined) {
     return (
       <AppText variant="action" tone="accent">
@@ -52,18 +62,20 @@ export function ListRow({
   trailing,
   accessory,
   isSelected,
+  isChecked,
   actionText,
   isIndented = false,
-  ...accessibilityProps
+  ...pressableProps
 }: ListRowProps): ReactElement {
   const blockSecondTap = useDoubleTapGuard();
+  const singleChoiceRole = isSelected === undefined ? "button" : "radio";
 
   return (
     <View>
       <Pressable
-        role={isSelected === undefined ? "button" : "radio"}
+        role={isChecked === undefined ? singleChoiceRole : "checkbox"}
         aria-label={label}
-        aria-checked={isSelected}
+        aria-checked={isChecked ?? isSelected}
         onPress={(event) => {
           blockSecondTap(event);
           onPress();
@@ -72,9 +84,10 @@ export function ListRow({
           styles.content,
           isIndented && styles.indented,
           accessory !== undefined && styles.besideAccessory,
+          isChecked && styles.checked,
           pressed && styles.pressed,
         ]}
-        {...accessibilityProps}
+        {...pressableProps}
       >
         {leading}
         <View style={styles.text}>
@@ -95,7 +108,7 @@ export function ListRow({
         </View>
         {trailing}
         {accessory === undefined && (
-          <RowIndicator isSelected={isSelected} actionText={actionText} />
+          <RowIndicator isSelected={isSelected} isChecked={isChecked} actionText={actionText} />
         )}
       </Pressable>
       {accessory !== undefined && <View style={styles.accessory}>{accessory}</View>}
@@ -114,6 +127,18 @@ const styles = StyleSheet.create({
   },
   indented: { paddingLeft: spacing.xl + spacing.xs },
   besideAccessory: { paddingRight: sizes.touchTarget + spacing.xs },
+  checked: { backgroundColor: palette.checkedSurface },
+  box: {
+    width: 24,
+    height: 24,
+    marginRight: spacing.xs,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: cornerRadius.pill,
+    borderWidth: 1.5,
+    borderColor: palette.outline,
+  },
+  checkedBox: { borderColor: palette.accent, backgroundColor: palette.accent },
   pressed: { backgroundColor: palette.border },
   text: { flex: 1 },
   titleLine: {

@@ -17,12 +17,19 @@ interface SwipeRowProps {
   /** Identifies the record shown. A recycled row resets when it changes. */
   recordId: string;
   action: SwipeAction;
+  isEnabled: boolean;
   onTrigger: () => void;
   children: ReactNode;
 }
 
 /** Reveals `action` under a left swipe and triggers it on release. */
-export function SwipeRow({ recordId, action, onTrigger, children }: SwipeRowProps): ReactElement {
+export function SwipeRow({
+  recordId,
+  action,
+  isEnabled,
+  onTrigger,
+  children,
+}: SwipeRowProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
   const previousRecordId = useRef(recordId);
 
@@ -34,6 +41,7 @@ export function SwipeRow({ recordId, action, onTrigger, children }: SwipeRowProp
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
+      enabled={isEnabled}
       overshootRight={false}
       childrenContainerStyle={styles.row}
       onSwipeableWillOpen={onTrigger}

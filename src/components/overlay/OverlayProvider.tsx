@@ -8,12 +8,12 @@ import {
   type SetStateAction,
   useContext,
   useEffect,
-  useEffectEvent,
   useId,
   useMemo,
   useState,
 } from "react";
-import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { useBackButton } from "@/components/controls/useBackButton";
 
 export const DIALOG_HOST_NAME = "dialog";
 
@@ -48,17 +48,13 @@ export function useOverlay(onBack: () => void): { isCovered: boolean } {
   if (!stack) throw new Error("useOverlay requires an OverlayProvider");
   const { overlayIds, setOverlayIds } = stack;
   const id = useId();
-  const handleBack = useEffectEvent(() => {
-    onBack();
-    return true;
-  });
+  useBackButton(onBack);
 
   useEffect(() => {
     Keyboard.dismiss();
     setOverlayIds((ids) => [...ids, id]);
-    const subscription = BackHandler.addEventListener("hardwareBackPress", handleBack);
+
     return () => {
-      subscription.remove();
       setOverlayIds((ids) => ids.filter((otherId) => otherId !== id));
       Keyboard.dismiss();
     };

@@ -1,7 +1,9 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
+import { useChangeAnnouncement } from "@/components/controls/useAnnouncement";
 import { SearchField } from "@/components/form/SearchField";
 import { CardSegment } from "@/components/list/Card";
 import { NoMatchView } from "@/components/screen/NoMatchView";
+import { formatInteger } from "@/domain/format";
 import type { SheetHeaderProps } from "./SheetHeader";
 import { SheetList } from "./SheetList";
 
@@ -14,6 +16,7 @@ interface SearchableSheetListProps<Item> extends SheetHeaderProps {
   items: readonly Item[];
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
+  footer?: ReactNode;
 }
 
 /** The content of a picker sheet: a search field above one card of rows. */
@@ -24,6 +27,8 @@ export function SearchableSheetList<Item>({
   renderRow,
   ...listProps
 }: SearchableSheetListProps<Item>): ReactElement {
+  useChangeAnnouncement(`${formatInteger(listProps.items.length)} found`, listProps.items.length);
+
   return (
     <SheetList
       {...listProps}

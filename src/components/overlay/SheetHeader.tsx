@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     marginRight: -spacing.md,
   },
-  subtitle: { marginTop: -spacing.xs },
+  subtitle: { marginTop: -spacing.xs, marginBottom: spacing.xs },
 });

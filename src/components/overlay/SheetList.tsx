@@ -3,8 +3,9 @@ import type { ReactElement, ReactNode } from "react";
 import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { useScrollReset } from "@/components/list/useScrollReset";
-import { useBottomPadding } from "@/components/screen/Screen";
+import { useBottomPadding } from "@/components/screen/ScreenFooter";
 import { sizes, spacing } from "@/theme/tokens";
+import { SheetFooter, useSheetFooterHeight } from "./SheetFooter";
 import { SheetHeader, type SheetHeaderProps } from "./SheetHeader";
 
 interface SheetListProps<Item> extends SheetHeaderProps {
@@ -16,6 +17,7 @@ interface SheetListProps<Item> extends SheetHeaderProps {
   getKey: (item: Item) => string;
   renderItem: (item: Item, index: number) => ReactElement;
   emptyView: ReactElement;
+  footer?: ReactNode;
 }
 
 /** The content of a full-height sheet that holds a virtualized list. */
@@ -26,9 +28,12 @@ export function SheetList<Item>({
   getKey,
   renderItem,
   emptyView,
+  footer,
   ...headerProps
 }: SheetListProps<Item>): ReactElement {
-  const paddingBottom = useBottomPadding();
+  const bottomPadding = useBottomPadding();
+  const [footerHeight, setFooterHeight] = useSheetFooterHeight();
+  const paddingBottom = footer ? footerHeight + spacing.sm : bottomPadding;
   const listRef = useRef<BottomSheetFlatListMethods>(null);
   useScrollReset(listRef, scrollResetKey);
   return (
@@ -50,6 +55,11 @@ export function SheetList<Item>({
         indicatorStyle="white"
         contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingBottom }}
       />
+      {footer && (
+        <SheetFooter height={footerHeight} onHeightChange={setFooterHeight}>
+          {footer}
+        </SheetFooter>
+      )}
     </>
   );
 }

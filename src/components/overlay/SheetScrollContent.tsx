@@ -1,12 +1,12 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
-import { type ReactElement, type ReactNode, useRef, useState } from "react";
+import { type ReactElement, type ReactNode, useRef } from "react";
 import type { LayoutChangeEvent } from "react-native";
 import { StyleSheet, View } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
-import { useBottomPadding } from "@/components/screen/Screen";
-import { palette, sizes, spacing } from "@/theme/tokens";
+import { useBottomPadding } from "@/components/screen/ScreenFooter";
+import { sizes, spacing } from "@/theme/tokens";
+import { SheetFooter, useSheetFooterHeight } from "./SheetFooter";
 import { SheetHeader, type SheetHeaderProps } from "./SheetHeader";
-import { useToastClearance } from "./ToastProvider";
 
 export interface SheetScrollContentProps extends SheetHeaderProps {
   /** Buttons that stay in view while the content scrolls and while the keyboard is open. */
@@ -25,9 +25,7 @@ export function SheetScrollContent({
 }: SheetScrollContentProps): ReactElement {
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const bottomPadding = useBottomPadding();
-  const [footerHeight, setFooterHeight] = useState(spacing.md + sizes.button + bottomPadding);
-
-  useToastClearance(footer ? footerHeight : 0);
+  const [footerHeight, setFooterHeight] = useSheetFooterHeight();
 
   const fieldsHeight = useRef(Number.POSITIVE_INFINITY);
 
@@ -64,12 +62,9 @@ export function SheetScrollContent({
         </View>
       </BottomSheetScrollView>
       {footer && (
-        <View
-          style={[styles.footer, { paddingBottom: bottomPadding }]}
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-        >
+        <SheetFooter height={footerHeight} onHeightChange={setFooterHeight}>
           {footer}
-        </View>
+        </SheetFooter>
       )}
     </View>
   );
@@ -79,17 +74,4 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: sizes.gutter },
   fields: { gap: spacing.lg },
-  footer: {
-    position: "absolute",
-    right: 0,
-    bottom: 0,
-    left: 0,
-    paddingHorizontal: sizes.gutter - 1,
-    paddingTop: spacing.md,
-    // Continues the border of the sheet, which the footer covers.
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: palette.borderStrong,
-    backgroundColor: palette.surface,
-  },
 });

@@ -50,11 +50,12 @@ function ToastHost({ clearances }: { clearances: Clearances }): ReactElement {
   const bottomOffset = Math.max(bottom, ...Object.values(clearances)) + keyboardHeight + spacing.sm;
 
   return (
-    <View style={styles.host}>
+    // The library fixes its own `bottomOffset` when a toast appears, but the screen can change under it.
+    <View style={[styles.host, { bottom: bottomOffset }]}>
       <Toast
         config={TOAST_CONFIG}
         position="bottom"
-        bottomOffset={bottomOffset}
+        bottomOffset={0}
         avoidKeyboard={false}
         animationConfig={{ type: "timing", duration }}
       />

@@ -1,10 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/controls/AppText";
 import { IconButton } from "@/components/controls/IconButton";
-import { useToastClearance } from "@/components/overlay/ToastProvider";
 import { palette, sizes, spacing } from "@/theme/tokens";
 import { navigateBack } from "./navigation";
 
@@ -17,20 +15,53 @@ export function ScreenFrame({ children }: { children?: ReactNode }): ReactElemen
 interface TabScreenProps {
   title: string;
   actions?: ReactNode;
+  /** Replaces the usual header. */
+  header?: ReactNode;
   children: ReactNode;
 }
 
-export function TabScreen({ title, actions, children }: TabScreenProps): ReactElement {
+export function TabScreen({ title, actions, header, children }: TabScreenProps): ReactElement {
   return (
     <ScreenFrame>
-      <View style={styles.header}>
-        <AppText variant="display" role="heading" numberOfLines={1} style={styles.title}>
-          {title}
-        </AppText>
-        {actions}
-      </View>
+      {header || (
+        <View style={styles.header}>
+          <AppText variant="display" role="heading" numberOfLines={1} style={styles.title}>
+            {title}
+          </AppText>
+          {actions}
+        </View>
+      )}
       {children}
     </ScreenFrame>
+  );
+}
+
+interface HeaderBarProps {
+  leading: ReactNode;
+  title?: string;
+  actions?: ReactNode;
+  /** The least width of both sides, which centres the title between them. */
+  sideWidth?: number;
+}
+
+export function HeaderBar({
+  leading,
+  title,
+  actions,
+  sideWidth = sizes.touchTarget,
+}: HeaderBarProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <View style={{ minWidth: sideWidth }}>{leading}</View>
+      <View style={styles.title}>
+        {title !== undefined && (
+          <AppText variant="heading" role="heading" align="center" numberOfLines={1}>
+            {title}
+          </AppText>
+        )}
+      </View>
+      <View style={[styles.actions, { minWidth: sideWidth }]}>{actions}</View>
+    </View>
   );
 }
 
@@ -40,6 +71,8 @@ export interface StackScreenProps {
   /** "cancel" is for a form. */
   backButton?: "back" | "cancel";
   actions?: ReactNode;
+  /** Replaces the usual header. */
+  header?: ReactNode;
   children: ReactNode;
 }
 
@@ -47,49 +80,23 @@ export function StackScreen({
   title,
   backButton = "back",
   actions,
+  header,
   children,
 }: StackScreenProps): ReactElement {
+  const leading = (
+    <IconButton
+      icon={backButton === "back" ? "chevron-back" : "close"}
+      label={backButton === "back" ? "Back" : "Cancel"}
+      onPress={navigateBack}
+    />
+  );
+
   return (
     <ScreenFrame>
-      <View style={styles.header}>
-        <IconButton
-          icon={backButton === "back" ? "chevron-back" : "close"}
-          label={backButton === "back" ? "Back" : "Cancel"}
-          onPress={navigateBack}
-        />
-        <View style={styles.title}>
-          {title !== undefined && (
-            <AppText variant="heading" role="heading" align="center" numberOfLines={1}>
-              {title}
-            </AppText>
-          )}
-        </View>
-        <View style={styles.actions}>{actions}</View>
-      </View>
+      {header || <HeaderBar leading={leading} title={title} actions={actions} />}
       {children}
     </ScreenFrame>
   );
-}
-
-/** The bar that holds a screen's main action above the home indicator. */
-export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
-  const { bottom } = useSafeAreaInsets();
-  const [height, setHeight] = useState(sizes.button + 2 * spacing.md + 1 + bottom);
-  useToastClearance(height);
-
-  return (
-    <View
-      style={[styles.footer, { paddingBottom: bottom + spacing.md }]}
-      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-    >
-      {children}
-    </View>
-  );
-}
-
-/** Returns the padding that keeps the end of scrolling content above the home indicator. */
-export function useBottomPadding(): number {
-  return useSafeAreaInsets().bottom + spacing.lg;
 }
 
 const styles = StyleSheet.create({
@@ -104,12 +111,10 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   title: { flex: 1 },
-  actions: { flexDirection: "row", gap: spacing.sm, minWidth: sizes.touchTarget },
-  footer: {
-    paddingHorizontal: sizes.gutter,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-    borderColor: palette.border,
-    backgroundColor: palette.background,
+  actions: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: spacing.sm,
   },
 });

@@ -12,6 +12,8 @@ type InheritedProps =
   | "onPress"
   | "accessory"
   | "isSelected"
+  | "isChecked"
+  | "onLongPress"
   | "actionText"
   | "accessibilityActions"
   | "onAccessibilityAction";

@@ -7,7 +7,7 @@ import { formatCount, formatInteger } from "@/domain/format";
 import { getLocation, UNASSIGNED_LABEL } from "@/domain/location/location";
 import { describeLocation, getLocationIcon } from "./locationKinds";
 
-interface LocationRowProps extends Pick<ListRowProps, "onPress" | "isSelected"> {
+interface LocationRowProps extends Pick<ListRowProps, "onPress" | "isSelected" | "isIndented"> {
   /** Null for Unassigned. */
   locationId: string | null;
   cableCount?: number;

@@ -6,18 +6,18 @@ import { RowCard } from "@/components/list/Card";
 import { SectionedList } from "@/components/list/SectionedList";
 import { SectionHeader } from "@/components/list/SectionHeader";
 import { EmptyScreenView } from "@/components/screen/EmptyView";
-import { useBottomPadding } from "@/components/screen/Screen";
+import { useBottomPadding } from "@/components/screen/ScreenFooter";
 import { useCatalogue } from "@/data/catalogueQuery";
 import type { Cable } from "@/domain/cable/cable";
 import { findCompatibleDevices } from "@/domain/compatibility/compatibility";
 import { needsPowerCheck } from "@/domain/compatibility/pairWarnings";
 import { formatCount } from "@/domain/format";
-import { CablePickerSheet } from "@/entities/cable/CablePickerSheet";
 import { CableRow } from "@/entities/cable/CableRow";
 import { CableIllustration } from "@/entities/cable/CableThumbnail";
 import { DeviceMatchRow } from "@/entities/compatibility/DeviceMatchRow";
 import { FitFootnote } from "@/entities/compatibility/FitFootnote";
 import { UnmatchedEndNotices } from "@/entities/compatibility/UnmatchedEndNotices";
+import { CablePickerSheet } from "./CablePickerSheet";
 
 function CableMatches({
   cable,

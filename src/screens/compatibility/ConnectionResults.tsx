@@ -7,7 +7,7 @@ import { Icon } from "@/components/controls/Icon";
 import { SectionedList } from "@/components/list/SectionedList";
 import { SectionHeader } from "@/components/list/SectionHeader";
 import { EmptyView } from "@/components/screen/EmptyView";
-import { useBottomPadding } from "@/components/screen/Screen";
+import { useBottomPadding } from "@/components/screen/ScreenFooter";
 import { useLookups } from "@/data/lookups";
 import type { ConnectionCheck, PurposeResult } from "@/domain/compatibility/connectionCheck";
 import { listFitRows } from "@/domain/compatibility/fitRows";

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/controls/Button";
 import { EmptyView } from "@/components/screen/EmptyView";
-import { useBottomPadding } from "@/components/screen/Screen";
+import { useBottomPadding } from "@/components/screen/ScreenFooter";
 import { ScrollContent } from "@/components/screen/ScrollContent";
 import { useCatalogue } from "@/data/catalogueQuery";
 import { useLookups } from "@/data/lookups";

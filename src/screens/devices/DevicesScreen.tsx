@@ -22,6 +22,7 @@ import { formatInteger } from "@/domain/format";
 import { DEVICE_KIND_DISPLAY, searchDevices } from "@/entities/device/deviceKinds";
 import { openDeviceForm } from "@/entities/device/deviceNavigation";
 import { cornerRadius, sizes, spacing } from "@/theme/tokens";
+import { MAX_HEADER_FONT_SCALE } from "@/theme/typography";
 import { DeviceSummaryRow } from "./DeviceSummaryRow";
 
 function buildSections(devices: readonly Device[]): ListSection<Device>[] {
@@ -52,7 +53,7 @@ export function DevicesScreen(): ReactElement {
       style={styles.checkButton}
     >
       <Icon name="git-compare-outline" size={18} tone="accent" />
-      <AppText variant="action" tone="accent" maxFontSizeMultiplier={1.3}>
+      <AppText variant="action" tone="accent" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
         Check fit
       </AppText>
     </Touchable>

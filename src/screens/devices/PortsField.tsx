@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/controls/AppText";
 import { Chip, ChipWrap } from "@/components/controls/Chip";
 import { IconButton } from "@/components/controls/IconButton";
+import { useChangeAnnouncement } from "@/components/controls/useAnnouncement";
 import { Field } from "@/components/form/Field";
 import { RowCard } from "@/components/list/Card";
 import { Tile } from "@/components/list/Tile";
@@ -32,6 +33,8 @@ function PortRow({ port, onAdd, onRemove }: PortRowProps): ReactElement {
   const { label } = useLookups().registry.getConnector(port.connector);
   const isLastPort = port.count === 1;
   const isAtLimit = port.count === MAX_PORT_COUNT;
+  const countText = formatCount(port.count, `${label} port`);
+  useChangeAnnouncement(countText, port.count);
   return (
     <View style={styles.row}>
       <Tile>
@@ -49,13 +52,7 @@ function PortRow({ port, onAdd, onRemove }: PortRowProps): ReactElement {
           isRepeatable={port.count > 2}
           onPress={onRemove}
         />
-        <AppText
-          variant="rowTitle"
-          align="center"
-          aria-label={formatCount(port.count, `${label} port`)}
-          aria-live="polite"
-          style={styles.count}
-        >
+        <AppText variant="rowTitle" align="center" aria-label={countText} style={styles.count}>
           {formatInteger(port.count)}
         </AppText>
         <IconButton

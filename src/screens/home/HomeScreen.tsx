@@ -18,9 +18,9 @@ import { CATEGORY_LABELS } from "@/domain/cable/category";
 import { type CategorySummary, summarizeCategories } from "@/domain/cable/statistics";
 import { formatCount, formatInteger } from "@/domain/format";
 import { openCableForm, useOpenCableList } from "@/entities/cable/cableNavigation";
-import { StarredCableRow } from "@/entities/cable/StarredCableRow";
 import { openDeviceForm } from "@/entities/device/deviceNavigation";
 import { FavouritesStrip } from "./FavouritesStrip";
+import { StarredCableRow } from "./StarredCableRow";
 import { useRowAnchor } from "./useRowAnchor";
 
 const CABLES_PER_CATEGORY = 5;

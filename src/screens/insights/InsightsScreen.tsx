@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
 import { Button } from "@/components/controls/Button";
 import { EmptyView } from "@/components/screen/EmptyView";
 import { TabScreen } from "@/components/screen/Screen";
@@ -8,12 +8,14 @@ import { calculateStatistics } from "@/domain/cable/statistics";
 import { openCableForm, useOpenCableList } from "@/entities/cable/cableNavigation";
 import { CategoryChart } from "./CategoryChart";
 import { ConditionChart } from "./ConditionChart";
+import { UncoveredPortsCard, UnusedEndsCard } from "./GapCards";
 import { TotalsCard } from "./TotalsCard";
 
 export function InsightsScreen(): ReactElement {
-  const { cables } = useCatalogue();
+  const catalogue = useCatalogue();
+  const { cables } = catalogue;
   const openCableList = useOpenCableList();
-  const statistics = useMemo(() => calculateStatistics(cables), [cables]);
+  const statistics = calculateStatistics(cables);
   const { activeCount, categoryCounts, conditionCounts } = statistics;
   const hasCables = cables.length > 0;
 
@@ -45,6 +47,12 @@ export function InsightsScreen(): ReactElement {
           >
             <Button label="Add cable" icon="add" onPress={openCableForm} />
           </EmptyView>
+        )}
+        {hasCables && (
+          <>
+            <UnusedEndsCard catalogue={catalogue} />
+            <UncoveredPortsCard catalogue={catalogue} />
+          </>
         )}
       </ScrollContent>
     </TabScreen>

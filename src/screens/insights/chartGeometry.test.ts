@@ -1,4 +1,4 @@
-import { calculateBarRatios, calculateRingSegments } from "./chartGeometry";
+import { calculateBarRatios, calculateRingSegments, findSegmentIndex } from "./chartGeometry";
 
 it("scales bars to the largest count", () => {
   expect(calculateBarRatios([8, 4, 0])).toEqual([1, 0.5, 0]);
@@ -25,4 +25,12 @@ it("keeps a very small segment visible", () => {
 
 it("gives no length to a ring of zeros", () => {
   expect(calculateRingSegments([0, 0], 100, 2).map(({ length }) => length)).toEqual([0, 0]);
+});
+
+it.each([
+  ["right", 50, 0, 0],
+  ["left", -50, 0, 2],
+  ["top, just before the start", -0.1, -50, 2],
+])("finds the non-empty segment at the %s", (_direction, x, y, expectedIndex) => {
+  expect(findSegmentIndex(calculateRingSegments([1, 0, 1], 100, 2), 100, x, y)).toBe(expectedIndex);
 });

@@ -1,4 +1,4 @@
-import { sum } from "es-toolkit";
+import { minBy, sum } from "es-toolkit";
 
 const MIN_BAR_RATIO = 0.04;
 
@@ -35,4 +35,23 @@ export function calculateRingSegments(
     offset += segment.length + gapLength;
     return segment;
   });
+}
+
+/** Returns the index of the segment in the direction (`x`, `y`) from the centre, or -1 if all are empty. */
+export function findSegmentIndex(
+  segments: readonly RingSegment[],
+  circumference: number,
+  x: number,
+  y: number,
+): number {
+  // The ring runs clockwise from its top, and `y` grows downwards.
+  const turnFraction = (Math.atan2(x, -y) / (2 * Math.PI) + 1) % 1;
+  const position = turnFraction * circumference;
+  const getDistance = ({ offset, length }: RingSegment): number =>
+    Math.max(offset - position, position - offset - length);
+  const nearestSegment = minBy(
+    segments.filter(({ length }) => length > 0),
+    getDistance,
+  );
+  return nearestSegment ? segments.indexOf(nearestSegment) : -1;
 }

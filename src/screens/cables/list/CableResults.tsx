@@ -7,11 +7,12 @@ import type { Cable } from "@/domain/cable/cable";
 import type { CableSort } from "@/domain/cable/cableSort";
 import { formatCount } from "@/domain/format";
 import { CableOverlay, type CableRequest } from "@/entities/cable/CableOverlay";
+import type { CableSelection } from "@/entities/cable/selection/useCableSelection";
 import { spacing } from "@/theme/tokens";
 import { SORT_DISPLAY } from "./SortSheet";
 import { SwipeableCableRow } from "./SwipeableCableRow";
 
-interface CableResultsProps {
+interface CableResultsProps extends Pick<CableSelection, "selectedIds" | "toggleCable"> {
   cables: readonly Cable[];
   sort: CableSort;
   /** Identifies the search, filters and order. The list returns to its top when it changes. */
@@ -23,13 +24,15 @@ export const CableResults = memo(function CableResults({
   cables,
   sort,
   scrollResetKey,
+  selectedIds,
+  toggleCable,
 }: CableResultsProps): ReactElement {
   const [request, setRequest] = useState<CableRequest | null>(null);
   const sections = useMemo(() => [{ key: "cables", rows: cables }], [cables]);
 
   const summary = (
     <View style={styles.summary}>
-      <AppText variant="caption" tone="muted" aria-live="polite">
+      <AppText variant="caption" tone="muted" testID="result-count">
         {formatCount(cables.length, "cable")}
       </AppText>
       <AppText variant="caption" tone="muted">
@@ -43,7 +46,14 @@ export const CableResults = memo(function CableResults({
         sections={sections}
         header={summary}
         getRowKey={(cable) => cable.id}
-        renderRow={(cable) => <SwipeableCableRow cable={cable} onSwipe={setRequest} />}
+        renderRow={(cable) => (
+          <SwipeableCableRow
+            cable={cable}
+            isChecked={selectedIds?.has(cable.id)}
+            onToggle={toggleCable}
+            onSwipe={setRequest}
+          />
+        )}
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
         scrollResetKey={scrollResetKey}
       />

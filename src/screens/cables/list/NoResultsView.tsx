@@ -34,7 +34,7 @@ export function NoResultsView({ cables, matches, listFilters }: NoResultsViewPro
         title="No cables match"
         message={
           hiddenMatches.length > 0
-            ? "Not in this list, but your search does find more."
+            ? "Your search does find cables outside this list."
             : "Try other words, or take a filter off."
         }
       >

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from "react";
 import type { Cable } from "@/domain/cable/cable";
-import { CableRow } from "./CableRow";
-import { FavouriteButton } from "./FavouriteButton";
+import { CableRow } from "@/entities/cable/CableRow";
+import { FavouriteButton } from "@/entities/cable/FavouriteButton";
 
 /** Memoized, so that a write to one cable renders one row. */
 export const StarredCableRow = memo(function StarredCableRow({

@@ -5,8 +5,8 @@ import { Sheet } from "@/components/overlay/Sheet";
 import { useCatalogue } from "@/data/catalogueQuery";
 import { type Cable, isActiveCable } from "@/domain/cable/cable";
 import { sortCables } from "@/domain/cable/cableSort";
-import { CableRow } from "./CableRow";
-import { useCableSearch } from "./useCableSearch";
+import { CableRow } from "@/entities/cable/CableRow";
+import { useCableSearch } from "@/entities/cable/useCableSearch";
 
 interface CablePickerProps {
   selectedId: string | undefined;
