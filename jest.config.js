@@ -47,7 +47,7 @@ module.exports = {
     createProject("ios", ["<rootDir>/{src,test}/**/*.test.{ts,tsx}"]),
     createProject("android", [
       "<rootDir>/src/platform/*.test.ts",
-      "<rootDir>/test/screens/backButton.test.tsx",
+      "<rootDir>/test/screens/{accessibility,backButton}.test.tsx",
     ]),
   ],
 };

@@ -9,6 +9,7 @@ export const palette = {
   borderStrong: "#463F39",
   outline: "#857B72",
   warningBorder: "#F2CB5573",
+  textSelection: "#F79A5E59",
   scrim: "#000000B8",
   transparent: "transparent",
   /** Looks transparent, but makes a view opaque to gesture handlers on Android. */

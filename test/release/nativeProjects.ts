@@ -77,6 +77,13 @@ test("iOS asks for no permission", () => {
   assert.doesNotMatch(readXml("ios/Coilbox/Info.plist"), /UsageDescription|UIBackgroundModes/);
 });
 
+test("iOS adopts the scene life cycle, without which iOS 27 stops the app at launch", () => {
+  assert.match(
+    readXml("ios/Coilbox/Info.plist"),
+    /UIApplicationSceneManifest.*UISceneDelegateClassName/s,
+  );
+});
+
 test("iOS runs in dark mode", () => {
   assert.match(readXml("ios/Coilbox/Info.plist"), /UIUserInterfaceStyle<\/key><string>Dark</);
 });

@@ -1,5 +1,7 @@
+import { getLocales } from "expo-localization";
 import { screen } from "expo-router/testing-library";
 import { EMPTY_SNAPSHOT } from "@/domain/catalogue";
+import { createNativeServices } from "@/platform/nativeServices";
 import {
   buildCable,
   buildConnector,
@@ -24,9 +26,15 @@ import {
 } from "../support/interactions";
 import { CURRENT_TIME, renderApp } from "../support/renderApp";
 
+jest.mock("expo-localization", () => ({ getLocales: jest.fn() }));
+jest.mock("expo-sqlite", () => ({}));
+
 describe("the length unit", () => {
-  it("defaults from the locale", async () => {
-    await renderApp("/settings", {}, { getDefaultUnitSystem: () => "imperial" });
+  it("defaults to imperial under a US locale", async () => {
+    getLocales.mockReturnValue([{ measurementSystem: "us" }]);
+    const { getDefaultUnitSystem } = createNativeServices();
+
+    await renderApp("/settings", {}, { getDefaultUnitSystem });
 
     expectChosen("Imperial");
   });

@@ -1,9 +1,12 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { type ReactElement, type ReactNode, useState } from "react";
-import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 import { useControlSurface, useSheetControls } from "@/components/overlay/sheetContext";
 import { cornerRadius, palette, sizes, spacing } from "@/theme/tokens";
 import { MAX_FONT_SCALE, textVariants } from "@/theme/typography";
+
+// Android paints this colour behind the text as it is. iOS dims it, and also uses it for the cursor.
+const SELECTION_COLOUR = Platform.OS === "android" ? palette.textSelection : palette.accent;
 
 // `maxLength` is omitted because it silently truncates a paste.
 export interface InputBoxProps
@@ -44,7 +47,9 @@ export function InputBox({
         aria-label={label}
         keyboardAppearance="dark"
         placeholderTextColor={palette.muted}
-        selectionColor={palette.accent}
+        selectionColor={SELECTION_COLOUR}
+        cursorColor={palette.accent}
+        selectionHandleColor={palette.accent}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

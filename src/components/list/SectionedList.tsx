@@ -1,8 +1,9 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type Ref, useImperativeHandle, useMemo, useRef } from "react";
+import { type ReactElement, type Ref, useImperativeHandle, useLayoutEffect, useRef } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { sizes, spacing } from "@/theme/tokens";
 import { CardSegment } from "./Card";
+import { ItemCountContext, ListCell } from "./ListCell";
 import { useScrollReset } from "./useScrollReset";
 
 /** A header followed by one card of rows. */
@@ -68,7 +69,12 @@ export function SectionedList<Row>({
 }: SectionedListProps<Row>): ReactElement {
   const listRef = useRef<FlashListRef<ListItem<Row>>>(null);
   const isMotionReduced = useReducedMotion();
-  const items = useMemo(() => flattenSections(sections), [sections]);
+  const items = flattenSections(sections);
+  const itemCountRef = useRef(items.length);
+
+  useLayoutEffect(() => {
+    itemCountRef.current = items.length;
+  }, [items.length]);
 
   useScrollReset(listRef, scrollResetKey);
 
@@ -98,23 +104,26 @@ export function SectionedList<Row>({
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      keyExtractor={getItemKey}
-      getItemType={getItemType}
-      renderItem={({ item }) => renderItem(item)}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      indicatorStyle="white"
-      contentContainerStyle={{
-        paddingHorizontal: sizes.gutter,
-        paddingBottom: bottomPadding,
-        minHeight: minContentHeight,
-      }}
-    />
+    <ItemCountContext value={itemCountRef}>
+      <FlashList
+        ref={listRef}
+        CellRendererComponent={ListCell}
+        data={items}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        renderItem={({ item }) => renderItem(item)}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        indicatorStyle="white"
+        contentContainerStyle={{
+          paddingHorizontal: sizes.gutter,
+          paddingBottom: bottomPadding,
+          minHeight: minContentHeight,
+        }}
+      />
+    </ItemCountContext>
   );
 }
