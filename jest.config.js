@@ -27,8 +27,7 @@ function createProject(platform, testMatch) {
       "^@/(.*)$": "<rootDir>/src/$1",
       // Metro loads these from their `react-native` entry. Their CommonJS builds hide the worklets.
       "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
-      "^react-native-gesture-handler/ReanimatedSwipeable$":
-        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+
       "^react-native-gesture-handler$": "react-native-gesture-handler/src",
     },
     setupFilesAfterEnv: ["<rootDir>/test/support/setup.ts"],

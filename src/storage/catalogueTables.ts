@@ -1,3 +1,4 @@
+import { sortBy } from "es-toolkit";
 import { type Cable, cableSchema } from "@/domain/cable/cable";
 import { type CustomConnector, customConnectorSchema } from "@/domain/connector/connector";
 import {
@@ -48,7 +49,7 @@ function createDeviceTable(database: SqlDatabase): RecordTable<Device> {
   });
 
   async function selectPorts(clause = "", parameters: string[] = []): Promise<Port[]> {
-    const rows = await ports.selectRows(`${clause} ORDER BY position`, parameters);
+    const rows = sortBy(await ports.selectRows(clause, parameters), ["position"]);
     return rows.map(({ position: _position, ...port }) => port);
   }
 

@@ -108,6 +108,10 @@ export async function openSqliteRepository(
     await database.execute("PRAGMA foreign_keys = ON");
     // Overwrites deleted content. The journal mode stays the default: WAL would retain that content.
     await database.execute("PRAGMA secure_delete = ON");
+    // Launch reads every page. A new file takes this size, and an existing one keeps its own.
+    await database.execute("PRAGMA page_size = 32768");
+    // 16 MB. With the default, a large batch spills pages and syncs the journal many times.
+    await database.execute("PRAGMA cache_size = -16000");
     await migrateDatabase(database);
     return createRepository(database);
   } catch (error) {

@@ -16,7 +16,7 @@ interface TableDefinition<Item> {
 
 /** Statements over one table. The caller provides the transaction. */
 export interface Table<Item> {
-  /** `clause` is SQL text that follows the table name; values belong in `parameters`. */
+  /** Returns rows in no particular order. `clause` follows the table name, and has no values. */
   selectRows(clause?: string, parameters?: SqlValue[]): Promise<Item[]>;
   selectRow(key: string): Promise<Item | null>;
   upsertRows(records: readonly Item[]): Promise<void>;
@@ -30,6 +30,7 @@ export function createTable<Item extends TableRecord>(
 ): Table<Item> {
   const [keyColumn, ...valueColumns] = columns;
   const columnList = columns.join(", ");
+  const jsonEntries = columns.map((column) => `'${column}', ${column}`).join(", ");
   const keyClause = `WHERE ${keyColumn} = ?`;
   const rowPlaceholders = `(${columns.map(() => "?").join(", ")})`;
   // INSERT OR REPLACE would delete the old row and so trigger its ON DELETE actions.
@@ -43,8 +44,10 @@ export function createTable<Item extends TableRecord>(
   }
 
   async function selectRows(clause = "", parameters: SqlValue[] = []): Promise<Item[]> {
-    const sql = `SELECT ${columnList} FROM ${name} ${clause}`;
-    const rows = await database.query<TableRecord>(sql, parameters);
+    // One JSON text crosses from native code far faster than a value per column of every row.
+    const sql = `SELECT json_group_array(json_object(${jsonEntries})) AS json FROM ${name} ${clause}`;
+    const [result] = await database.query<{ json: string }>(sql, parameters);
+    const rows: TableRecord[] = JSON.parse(result?.json ?? "[]");
     for (const column of booleanColumns) {
       for (const row of rows) row[column] = row[column] === 1;
     }

@@ -76,7 +76,7 @@ export const shadows = { floating: "0 6px 18px #00000099" } as const;
 export const animation = {
   pressedScale: 0.97,
   pressedOpacity: 0.72,
-  pressSpring: { damping: 18, stiffness: 220, mass: 1 },
+
   fadeMs: 160,
   slideMs: 220,
 } as const;

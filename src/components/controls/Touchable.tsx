@@ -1,18 +1,16 @@
 import type { ReactElement } from "react";
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withSpring,
-} from "react-native-reanimated";
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { animation } from "@/theme/tokens";
 import { useDoubleTapGuard } from "./DoubleTapGuard";
 
-const SpringPressable = Animated.createAnimatedComponent(Pressable);
-
-export interface TouchableProps
-  extends Omit<PressableProps, "style" | "onPress" | "onPressIn" | "onPressOut"> {
+export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"> {
   /** The accessible name. */
   label: string;
   onPress: () => void;
@@ -21,7 +19,10 @@ export interface TouchableProps
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control but list rows. It dims and shrinks while pressed. */
+/**
+ * The base of every control but list rows. It dims and shrinks while pressed, without an animated
+ * style: a form has about 50 controls, and each would set up its own worklet.
+ */
 export function Touchable({
   label,
   role = "button",
@@ -31,25 +32,27 @@ export function Touchable({
   ...props
 }: TouchableProps): ReactElement {
   const blockSecondTap = useDoubleTapGuard();
-  const isPressed = useSharedValue(false);
-  const pressedScale = useReducedMotion() ? 1 : animation.pressedScale;
-  const feedbackStyle = useAnimatedStyle(() => ({
-    opacity: isPressed.get() ? animation.pressedOpacity : 1,
-    transform: [{ scale: withSpring(isPressed.get() ? pressedScale : 1, animation.pressSpring) }],
-  }));
+  const isMotionReduced = useReducedMotion();
 
   return (
-    <SpringPressable
+    <Pressable
       role={role}
       aria-label={label}
       onPress={(event) => {
         if (!isRepeatable) blockSecondTap(event);
         onPress();
       }}
-      onPressIn={() => isPressed.set(true)}
-      onPressOut={() => isPressed.set(false)}
-      style={[style, feedbackStyle]}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.dimmed,
+        pressed && !isMotionReduced && styles.shrunk,
+      ]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  dimmed: { opacity: animation.pressedOpacity },
+  shrunk: { transform: [{ scale: animation.pressedScale }] },
+});

@@ -14,7 +14,7 @@ interface FormScreenProps extends Omit<StackScreenProps, "backButton"> {
 }
 
 export function FormScreen({
-  scroll,
+  scroll: { scrollViewRef },
   footer,
   children,
   ...screenProps
@@ -25,7 +25,7 @@ export function FormScreen({
     <StackScreen backButton="cancel" {...screenProps}>
       {/* Android is edge-to-edge and does not resize the window for the keyboard. */}
       <KeyboardAwareScrollView
-        ref={scroll.scrollViewRef}
+        ref={scrollViewRef}
         bottomOffset={footerHeight - bottom + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         indicatorStyle="white"

@@ -9,7 +9,6 @@ import {
   useContext,
   useEffect,
   useId,
-  useMemo,
   useState,
 } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
@@ -28,7 +27,7 @@ const OverlayContext = createContext<OverlayStack | null>(null);
 /** Hosts sheets and dialogs above `children`, which screen readers skip while one is open. */
 export function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
   const [overlayIds, setOverlayIds] = useState<readonly string[]>([]);
-  const stack = useMemo(() => ({ overlayIds, setOverlayIds }), [overlayIds]);
+  const stack = { overlayIds, setOverlayIds };
   return (
     <OverlayContext value={stack}>
       <BottomSheetModalProvider>

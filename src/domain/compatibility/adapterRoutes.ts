@@ -6,7 +6,12 @@ import type { Device } from "@/domain/device/device";
 import type { CableEndIndex, PairCables } from "./cableEndIndex";
 import { CONNECTION_RULES, type Purpose } from "./connectionRules";
 import { getPairWarning } from "./pairWarnings";
-import { type DevicePair, findRuleMatches, findRulesForEnds, type RuleMatch } from "./ruleMatching";
+import {
+  type DevicePair,
+  findMatchesForEnds,
+  findRuleMatches,
+  type RuleMatch,
+} from "./ruleMatching";
 
 /** `adapter` plugs into `adapterDevice`, and `cable` runs from its socket to `cableDevice`. */
 export interface AdapterRoute {
@@ -27,7 +32,8 @@ function getPreferredCable(cables: PairCables | undefined): Cable | undefined {
 
 function carriesPicture(fromEnd: ConnectorKey, toEnd: ConnectorKey): boolean {
   return (
-    fromEnd === toEnd || findRulesForEnds(fromEnd, toEnd).some((rule) => rule.purpose === "picture")
+    fromEnd === toEnd ||
+    findMatchesForEnds(fromEnd, toEnd).some(({ rule }) => rule.purpose === "picture")
   );
 }
 

@@ -2,7 +2,7 @@ import { sortBy, uniqBy } from "es-toolkit";
 import type { ConnectorPair } from "@/domain/connector/connector";
 import type { ConnectorRegistry } from "@/domain/connector/connectorRegistry";
 import type { Purpose } from "./connectionRules";
-import { type DevicePair, findRuleMatches, findRulesForEnds } from "./ruleMatching";
+import { type DevicePair, findMatchesForEnds, findRuleMatches } from "./ruleMatching";
 
 /** A kind of cable that would have one end in each of two devices. */
 export interface PortPair {
@@ -16,8 +16,8 @@ export interface PortPair {
 function classifyUnmatchedPair(pair: ConnectorPair, registry: ConnectorRegistry): PortPair {
   const [firstEnd, secondEnd] = pair;
   const isKnownPair =
-    findRulesForEnds(firstEnd, secondEnd).length > 0 ||
-    findRulesForEnds(secondEnd, firstEnd).length > 0 ||
+    findMatchesForEnds(firstEnd, secondEnd).length > 0 ||
+    findMatchesForEnds(secondEnd, firstEnd).length > 0 ||
     pair.every((end) => end === "usb-a") ||
     pair.every((end) => registry.getConnector(end).family === "power");
   if (isKnownPair) return { pair, purpose: undefined, isSuggested: false };

@@ -1,3 +1,4 @@
+import { groupItems } from "@/domain/collections";
 import type { ConnectorKey, ConnectorPair } from "@/domain/connector/connector";
 import { type Device, hasPort } from "@/domain/device/device";
 import { CONNECTION_RULES, type ConnectionRule } from "./connectionRules";
@@ -12,25 +13,31 @@ export interface RuleMatch {
   rank: number;
 }
 
-const MAX_ENDS_PER_SIDE = 100;
+const MATCHES_BY_ENDS = groupItems(
+  CONNECTION_RULES.flatMap((rule) =>
+    rule.source.ends.flatMap((sourceEnd) =>
+      rule.target.ends.map((targetEnd) => ({ rule, sourceEnd, targetEnd })),
+    ),
+  ).map((match, rank): RuleMatch => ({ ...match, rank })),
+  ({ sourceEnd, targetEnd }) => `${sourceEnd} ${targetEnd}`,
+);
 
-function matchRule(
-  rule: ConnectionRule,
-  ruleIndex: number,
-  [source, target]: DevicePair,
-  [sourceEnd, targetEnd]: ConnectorPair,
-): RuleMatch | undefined {
-  const sourceIndex = rule.source.ends.indexOf(sourceEnd);
-  const targetIndex = rule.target.ends.indexOf(targetEnd);
-  if (sourceIndex < 0 || targetIndex < 0) return undefined;
-  if (!rule.source.kinds.includes(source.kind) || !rule.target.kinds.includes(target.kind))
-    return undefined;
-  if (rule.unlessSourceHasPort && hasPort(source.ports, rule.unlessSourceHasPort)) return undefined;
-  if (rule.onlyIfTargetHasPort && !hasPort(target.ports, rule.onlyIfTargetHasPort))
-    return undefined;
+/** Returns the matches that lead from `sourceEnd` to `targetEnd`, whatever the devices. */
+export function findMatchesForEnds(
+  sourceEnd: ConnectorKey,
+  targetEnd: ConnectorKey,
+): readonly RuleMatch[] {
+  return MATCHES_BY_ENDS.get(`${sourceEnd} ${targetEnd}`) ?? [];
+}
 
-  const rank = (ruleIndex * MAX_ENDS_PER_SIDE + sourceIndex) * MAX_ENDS_PER_SIDE + targetIndex;
-  return { rule, sourceEnd, targetEnd, rank };
+function appliesToDevices(rule: ConnectionRule, source: Device, target: Device): boolean {
+  const { unlessSourceHasPort, onlyIfTargetHasPort } = rule;
+  return (
+    rule.source.kinds.includes(source.kind) &&
+    rule.target.kinds.includes(target.kind) &&
+    !(unlessSourceHasPort && hasPort(source.ports, unlessSourceHasPort)) &&
+    (!onlyIfTargetHasPort || hasPort(target.ports, onlyIfTargetHasPort))
+  );
 }
 
 /** Returns the matches, best first, for `firstEnd` in `first` and `secondEnd` in `second`. */
@@ -38,20 +45,12 @@ export function findRuleMatches(
   [first, second]: DevicePair,
   [firstEnd, secondEnd]: ConnectorPair,
 ): RuleMatch[] {
-  return CONNECTION_RULES.flatMap((rule, ruleIndex) => [
-    matchRule(rule, ruleIndex, [first, second], [firstEnd, secondEnd]),
-    matchRule(rule, ruleIndex, [second, first], [secondEnd, firstEnd]),
-  ])
-    .filter((match) => match !== undefined)
-    .sort((firstMatch, secondMatch) => firstMatch.rank - secondMatch.rank);
-}
-
-/** Returns the rules that lead from `sourceEnd` to `targetEnd`, whatever the devices. */
-export function findRulesForEnds(
-  sourceEnd: ConnectorKey,
-  targetEnd: ConnectorKey,
-): ConnectionRule[] {
-  return CONNECTION_RULES.filter(
-    ({ source, target }) => source.ends.includes(sourceEnd) && target.ends.includes(targetEnd),
-  );
+  return [
+    ...findMatchesForEnds(firstEnd, secondEnd).filter(({ rule }) =>
+      appliesToDevices(rule, first, second),
+    ),
+    ...findMatchesForEnds(secondEnd, firstEnd).filter(({ rule }) =>
+      appliesToDevices(rule, second, first),
+    ),
+  ].sort((firstMatch, secondMatch) => firstMatch.rank - secondMatch.rank);
 }

@@ -1,3 +1,4 @@
+import { intersection } from "es-toolkit";
 import type { Cable } from "@/domain/cable/cable";
 import { CATEGORY_LABELS } from "@/domain/cable/category";
 import { memoizeByReference } from "@/domain/collections";
@@ -7,7 +8,8 @@ import { parseCableQuery, type QueryPart } from "./cableQuery";
 import { normalizeSearchText } from "./normalization";
 import { isSameLength } from "./queryLength";
 import { createSearchText, type SearchText } from "./searchText";
-import { createPhraseMatcher, createWordMatcher } from "./textMatchers";
+import { createSubstringScanner } from "./substringScanner";
+import { createPhraseMatcher, createWordMatcher, getStem } from "./textMatchers";
 
 export interface CableSearch {
   /** Builds the search text of `cables` ahead of a search. `searchCables` does not depend on it. */
@@ -16,76 +18,98 @@ export interface CableSearch {
   searchCables: (cables: readonly Cable[], query: string) => readonly Cable[];
 }
 
-type CableMatcher = (cable: Cable, text: SearchText) => boolean;
+type CableMatcher = (cable: Cable) => boolean;
+type GetSearchText = (cable: Cable) => SearchText;
 
 /** A connector, pair or length also matches where the cable's own text spells it. */
-function createPartMatcher(part: QueryPart): CableMatcher {
+function createPartMatcher(part: QueryPart, getText: GetSearchText): CableMatcher {
   if (part.type === "word") {
     const matchesWord = createWordMatcher(part.text);
-    return (_cable, text) => matchesWord(text);
+    return (cable) => matchesWord(getText(cable));
   }
 
   const matchesPhrase = createPhraseMatcher(part.text);
   switch (part.type) {
     case "connector":
-      return ({ endA, endB }, text) =>
-        part.keys.has(endA) || part.keys.has(endB) || matchesPhrase(text);
+      return (cable) =>
+        part.keys.has(cable.endA) || part.keys.has(cable.endB) || matchesPhrase(getText(cable));
     case "pair":
-      return ({ endA, endB }, text) =>
-        (part.firstKeys.has(endA) && part.secondKeys.has(endB)) ||
-        (part.firstKeys.has(endB) && part.secondKeys.has(endA)) ||
-        matchesPhrase(text);
+      return (cable) =>
+        (part.firstKeys.has(cable.endA) && part.secondKeys.has(cable.endB)) ||
+        (part.firstKeys.has(cable.endB) && part.secondKeys.has(cable.endA)) ||
+        matchesPhrase(getText(cable));
     case "length":
-      return ({ lengthCm }, text) =>
-        (lengthCm !== null && isSameLength(lengthCm, part.length)) || matchesPhrase(text);
+      return (cable) =>
+        (cable.lengthCm !== null && isSameLength(cable.lengthCm, part.length)) ||
+        matchesPhrase(getText(cable));
   }
 }
 
-function createQueryMatchers(query: string, registry: ConnectorRegistry): CableMatcher[] {
-  const parts = parseCableQuery(query, registry);
-  if (parts.length > 0) return parts.map(createPartMatcher);
-  // A query of separators alone is literal text. A hyphen within a word is not such text.
-  const literalText = normalizeSearchText(query).trim();
-  return [(_cable, text) => text.normalized.replace(/(?<=\S)-/g, "").includes(literalText)];
+function createCableText(
+  cable: Cable,
+  registry: ConnectorRegistry,
+  locations: readonly Location[],
+): SearchText {
+  const { name, purpose, notes, colour, endA, endB } = cable;
+  const location = getLocation(locations, cable.locationId);
+  const ends = [registry.getConnector(endA), registry.getConnector(endB)];
+  // The ends stand for a generated name, in which "Mini HDMI to HDMI" would spell "HDMI to HDMI".
+  const isNameGenerated =
+    ends.every((end) => end.builtIn) && name === formatConnectorPair([endA, endB], registry);
+
+  return createSearchText([
+    isNameGenerated ? "" : name,
+    ...ends.map((end) => end.label),
+    colour,
+    purpose,
+    notes,
+    CATEGORY_LABELS[cable.category],
+    location?.name ?? UNASSIGNED_LABEL,
+    getLocation(locations, location?.parentId ?? null)?.name ?? "",
+  ]);
 }
 
 export function createCableSearch(
   registry: ConnectorRegistry,
   locations: readonly Location[],
 ): CableSearch {
-  const getSearchText = memoizeByReference((cable: Cable) => {
-    const { name, purpose, notes, colour, endA, endB } = cable;
-    const location = getLocation(locations, cable.locationId);
-    // The ends stand for a generated name, in which "Mini HDMI to HDMI" would spell "HDMI to HDMI".
-    const isNameGenerated = name === formatConnectorPair([endA, endB], registry);
-    return createSearchText([
-      isNameGenerated ? "" : name,
-      registry.getConnector(endA).label,
-      registry.getConnector(endB).label,
-      colour,
-      purpose,
-      notes,
-      CATEGORY_LABELS[cable.category],
-      location?.name ?? UNASSIGNED_LABEL,
-      getLocation(locations, location?.parentId ?? null)?.name ?? "",
-    ]);
-  });
+  const getText = memoizeByReference((cable: Cable) => createCableText(cable, registry, locations));
+  const getScanner = memoizeByReference((cables: readonly Cable[]) =>
+    createSubstringScanner(cables.map((cable) => getText(cable).compact)),
+  );
+
+  /** Narrows `cables` to those that hold the stem of every word, ahead of the costlier matchers. */
+  function findCandidates(cables: readonly Cable[], parts: readonly QueryPart[]): readonly Cable[] {
+    const indexLists = parts
+      .filter(({ type }) => type === "word")
+      .map(({ text }) => getScanner(cables)(getStem(text)));
+    if (indexLists.length === 0) return cables;
+    return indexLists
+      .reduce((first, second) => intersection(first, second))
+      .map((index) => cables[index] as Cable);
+  }
+
+  /** For a query of separators alone. A hyphen within a word does not count. */
+  function findLiteralText(cables: readonly Cable[], literalText: string): Cable[] {
+    return cables.filter((cable) =>
+      getText(cable)
+        .normalized.replace(/(?<=\S)-/g, "")
+        .includes(literalText),
+    );
+  }
 
   return {
     indexCables(cables) {
-      for (const cable of cables) getSearchText(cable);
+      for (const cable of cables) getText(cable);
     },
     searchCables(cables, query) {
       if (query.trim() === "") return cables;
-      const matchers = createQueryMatchers(query, registry);
-      return cables.filter((cable) => {
-        if (cable.name === query) return true;
-        const text = getSearchText(cable);
-        for (const matches of matchers) {
-          if (!matches(cable, text)) return false;
-        }
-        return true;
-      });
+      const parts = parseCableQuery(query, registry);
+      if (parts.length === 0) return findLiteralText(cables, normalizeSearchText(query).trim());
+
+      let result = findCandidates(cables, parts);
+      for (const part of parts) result = result.filter(createPartMatcher(part, getText));
+      return result;
     },
   };
 }

@@ -1,3 +1,4 @@
+import { uniq } from "es-toolkit";
 import { normalizeSearchText } from "./normalization";
 
 /** Text that is ready to be searched. A line break separates its fields. */
@@ -18,7 +19,7 @@ const SURROUNDING_QUOTES = /^['"]+|(?<![\d'"])['"]+$/g;
 const OPTIONAL_WORDS = /^((cable|lead|cord)s?|male)$/;
 
 export function createSearchText(fields: readonly string[]): SearchText {
-  const normalized = normalizeSearchText(fields.join("\n"));
+  const normalized = normalizeSearchText(uniq(fields).join("\n"));
   return { normalized, compact: normalized.replace(GAPS, "") };
 }
 

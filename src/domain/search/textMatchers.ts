@@ -53,15 +53,19 @@ function getWholeWordsPattern(word: string): string {
   return getPrefixPattern(word) + getEndPattern(word);
 }
 
-/** The substring test rejects most texts at a fraction of the cost of the patterns. */
-function createMatcher(forms: readonly string[], patterns: readonly string[]): TextMatcher {
+/** Returns the text that `compact` contains whenever it matches `word` in any form. */
+export function getStem(word: string): string {
+  const forms = listForms(word);
+  let stem = word;
+  while (!forms.every((form) => form.startsWith(stem))) stem = stem.slice(0, -1);
+  return stem;
+}
+
+/** One substring test rejects most texts, at a fraction of the cost of the patterns. */
+function createMatcher(word: string, patterns: readonly string[]): TextMatcher {
+  const stem = getStem(word);
   const expression = new RegExp(patterns.join("|"));
-  return ({ normalized, compact }) => {
-    for (const form of forms) {
-      if (compact.includes(form)) return expression.test(normalized);
-    }
-    return false;
-  };
+  return (text) => text.compact.includes(stem) && expression.test(text.normalized);
 }
 
 function listForms(word: string): string[] {
@@ -70,15 +74,14 @@ function listForms(word: string): string[] {
 
 /** Matches whole words that spell `phrase`, however they are spaced or hyphenated. */
 export function createPhraseMatcher(phrase: string): TextMatcher {
-  const forms = listForms(phrase);
-  return createMatcher(forms, forms.map(getWholeWordsPattern));
+  return createMatcher(phrase, listForms(phrase).map(getWholeWordsPattern));
 }
 
 /** Matches text in which `word` starts at the start of a word. */
 export function createPrefixMatcher(word: string): TextMatcher {
   const spellings = listSpellings(word);
   const singulars = spellings.flatMap(listSingulars);
-  return createMatcher(listForms(word), [
+  return createMatcher(word, [
     ...spellings.map(getPrefixPattern),
     ...singulars.map(getWholeWordsPattern),
   ]);
@@ -86,11 +89,10 @@ export function createPrefixMatcher(word: string): TextMatcher {
 
 /** Matches `word` inside one word, which may be hyphenated, or as a phrase. */
 export function createWordMatcher(word: string): TextMatcher {
-  const forms = listForms(word);
   const insidePatterns = listSpellings(word).map((spelling) => joinCharacters(spelling, "-*"));
-  const matchesVariant = createMatcher(forms, [
+  const matchesVariant = createMatcher(word, [
     ...insidePatterns,
-    ...forms.map(getWholeWordsPattern),
+    ...listForms(word).map(getWholeWordsPattern),
   ]);
   return (text) => text.normalized.includes(word) || matchesVariant(text);
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import Svg, { Rect } from "react-native-svg";
 import type { ConnectorKey } from "@/domain/connector/connector";
 import { GlyphPaths } from "@/entities/connector/ConnectorGlyph";
@@ -42,13 +42,11 @@ export function CableIllustration(): ReactElement {
   );
 }
 
-export const CableThumbnail = memo(function CableThumbnail(
-  props: CableThumbnailProps,
-): ReactElement {
+export function CableThumbnail(props: CableThumbnailProps): ReactElement {
   return (
     <Svg width={WIDTH} height={HEIGHT} aria-hidden>
       <Rect width={WIDTH} height={HEIGHT} rx={cornerRadius.tile} fill={palette.surfaceRaised} />
       <CableDrawing {...props} />
     </Svg>
   );
-});
+}

@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { useCatalogue } from "@/data/catalogueQuery";
 import { useLookups } from "@/data/lookups";
 import { findCompatibleCables, type PortMatch } from "@/domain/compatibility/compatibility";
@@ -7,5 +6,5 @@ import type { Device } from "@/domain/device/device";
 export function usePortMatches(device: Device): PortMatch[] {
   const { cables } = useCatalogue();
   const { registry } = useLookups();
-  return useMemo(() => findCompatibleCables(cables, device, registry), [cables, device, registry]);
+  return findCompatibleCables(cables, device, registry);
 }

@@ -21,17 +21,17 @@ export function useRowAnchor(): RowAnchor {
   const headerHeight = useRef(0);
   const isAnchored = useRef(false);
   const { fontScale } = useWindowDimensions();
+  const minContentHeight = useTabContentHeight() + MAX_STRIP_HEIGHT * fontScale;
 
-  return {
-    listRef,
-    anchorRows() {
-      isAnchored.current = true;
-    },
-    onHeaderLayout({ nativeEvent: { layout } }) {
-      if (isAnchored.current) listRef.current?.scrollBy(layout.height - headerHeight.current);
-      isAnchored.current = false;
-      headerHeight.current = layout.height;
-    },
-    minContentHeight: useTabContentHeight() + MAX_STRIP_HEIGHT * fontScale,
-  };
+  function anchorRows(): void {
+    isAnchored.current = true;
+  }
+
+  function onHeaderLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (isAnchored.current) listRef.current?.scrollBy(layout.height - headerHeight.current);
+    isAnchored.current = false;
+    headerHeight.current = layout.height;
+  }
+
+  return { listRef, anchorRows, onHeaderLayout, minContentHeight };
 }

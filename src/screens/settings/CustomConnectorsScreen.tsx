@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { Button } from "@/components/controls/Button";
 import { ListRow } from "@/components/list/ListRow";
 import { SectionedList } from "@/components/list/SectionedList";
@@ -16,8 +16,8 @@ import { formatUsage } from "./formatUsage";
 export function CustomConnectorsScreen(): ReactElement {
   const { connectors, cables, devices } = useCatalogue();
   const [editor, setEditor] = useState<{ connector?: CustomConnector } | null>(null);
-  const usageByKey = useMemo(() => countConnectorUsage({ cables, devices }), [cables, devices]);
-  const sections = useMemo(() => [{ key: "connectors", rows: connectors }], [connectors]);
+  const usageByKey = countConnectorUsage({ cables, devices });
+  const sections = [{ key: "connectors", rows: connectors }];
 
   function renderRow(connector: CustomConnector): ReactElement {
     const usage = usageByKey.get(connector.key);

@@ -20,7 +20,8 @@ export function LengthField({ control }: CableFieldProps): ReactElement {
   const { field, fieldState } = useController({ control, name: "length" });
   const parsedLength = parseLength(field.value);
 
-  const { exactLengthCm = parsedLength.isValid ? parsedLength.lengthCm : undefined } = field.value;
+  const typedLengthCm = parsedLength.isValid ? parsedLength.lengthCm : undefined;
+  const { exactLengthCm = typedLengthCm } = field.value;
 
   function renderPreset(lengthCm: number | null): ReactElement {
     const preset = setExactLength(field.value, lengthCm, system);

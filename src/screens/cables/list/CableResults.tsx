@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/controls/AppText";
 import { FLOATING_BUTTON_CLEARANCE } from "@/components/controls/FloatingButton";
@@ -19,8 +19,7 @@ interface CableResultsProps extends Pick<CableSelection, "selectedIds" | "toggle
   scrollResetKey: string;
 }
 
-/** Memoized, so that typing in the search field does not render the list. */
-export const CableResults = memo(function CableResults({
+export function CableResults({
   cables,
   sort,
   scrollResetKey,
@@ -28,7 +27,7 @@ export const CableResults = memo(function CableResults({
   toggleCable,
 }: CableResultsProps): ReactElement {
   const [request, setRequest] = useState<CableRequest | null>(null);
-  const sections = useMemo(() => [{ key: "cables", rows: cables }], [cables]);
+  const sections = [{ key: "cables", rows: cables }];
 
   const summary = (
     <View style={styles.summary}>
@@ -60,7 +59,7 @@ export const CableResults = memo(function CableResults({
       {request && <CableOverlay request={request} onClose={() => setRequest(null)} />}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   summary: {

@@ -28,12 +28,7 @@ export const SwipeableCableRow = memo(function SwipeableCableRow({
   const requestAction = (): void =>
     onSwipe({ action: isActiveCable(cable) ? "retire" : "delete", cables: [cable] });
   return (
-    <SwipeRow
-      recordId={cable.id}
-      action={action}
-      isEnabled={isChecked === undefined}
-      onTrigger={requestAction}
-    >
+    <SwipeRow action={action} isEnabled={isChecked === undefined} onTrigger={requestAction}>
       <SelectableCableRow
         cable={cable}
         isChecked={isChecked}
