@@ -87,9 +87,9 @@ export function patchBrowserEnvironment(): void {
   AccessibilityInfo.isScreenReaderEnabled = async () => false;
   document.head.append(Object.assign(document.createElement("style"), { textContent: PHONE_CSS }));
   patchDimensions();
-  addWebProps<TextProps>(Text, ({ ellipsizeMode }) =>
-    ellipsizeMode ? { dataSet: { ellipsize: ellipsizeMode } } : {},
-  );
+  addWebProps<TextProps>(Text, ({ ellipsizeMode, maxFontSizeMultiplier }) => ({
+    dataSet: { ellipsize: ellipsizeMode, maxFontScale: maxFontSizeMultiplier },
+  }));
   addWebProps<SwitchProps>(Switch, ({ thumbColor }) => ({ activeThumbColor: thumbColor }));
   patchBackHandler();
   suppressClickAfterDrag();

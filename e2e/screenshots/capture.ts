@@ -53,9 +53,7 @@ export function doubleTextSize(page: Page) {
     )) {
       const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
       if (element.dataset.scaled || fontFamily.includes("ionicons")) continue;
-      // Mirrors the scale limits of the theme: display and figure, title, and tab label.
-      const limits: Record<string, number> = { "30px": 1.3, "44px": 1.3, "24px": 1.5, "11px": 1.2 };
-      const scale = limits[fontSize] ?? 2;
+      const scale = Number(element.dataset.maxFontScale ?? 2);
       element.dataset.scaled = "true";
       element.style.fontSize = `calc(${fontSize} * ${scale})`;
       if (lineHeight !== "normal") element.style.lineHeight = `calc(${lineHeight} * ${scale})`;

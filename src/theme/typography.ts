@@ -39,3 +39,6 @@ export const fontScaleLimits: Partial<Record<TextVariant, number>> = {
 };
 
 export const MAX_HEADER_FONT_SCALE = 1.3;
+
+/** Above this scale, dense layouts give way to roomier ones. */
+export const LARGE_FONT_SCALE = 1.3;

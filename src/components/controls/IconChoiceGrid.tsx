@@ -10,6 +10,8 @@ interface IconChoiceGridProps<Value extends string> {
   options: readonly Value[];
   display: Record<Value, { label: string; icon: IconName }>;
   columnCount: number;
+  /** The width that the longest label needs, as in `Grid`. */
+  minCellWidth: number;
   value: Value | null;
   onChange: (value: Value) => void;
 }
@@ -20,12 +22,13 @@ export function IconChoiceGrid<Value extends string>({
   options,
   display,
   columnCount,
+  minCellWidth,
   value,
   onChange,
 }: IconChoiceGridProps<Value>): ReactElement {
   return (
     <RadioGroup label={label}>
-      <Grid maxColumnCount={columnCount} minCellWidth={59}>
+      <Grid maxColumnCount={columnCount} minCellWidth={minCellWidth}>
         {options.map((option) => (
           <ChoiceTile
             key={option}

@@ -15,7 +15,8 @@ export interface ListSection<Row> {
 
 export interface SectionedListHandle {
   scrollToSection: (sectionKey: string) => void;
-  scrollBy: (distance: number) => void;
+  scrollToOffset: (offset: number) => void;
+  getScrollOffset: () => number;
 }
 
 interface SectionedListProps<Row> {
@@ -83,10 +84,8 @@ export function SectionedList<Row>({
       const index = items.findIndex((item) => item.section.key === sectionKey);
       listRef.current?.scrollToIndex({ index, animated: !isMotionReduced });
     },
-    scrollBy(distance) {
-      const offset = (listRef.current?.getAbsoluteLastScrollOffset() ?? 0) + distance;
-      listRef.current?.scrollToOffset({ offset: Math.max(offset, 0), animated: false });
-    },
+    scrollToOffset: (offset) => listRef.current?.scrollToOffset({ offset, animated: false }),
+    getScrollOffset: () => listRef.current?.getAbsoluteLastScrollOffset() ?? 0,
   }));
 
   function getItemKey({ section, rowIndex }: ListItem<Row>): string {

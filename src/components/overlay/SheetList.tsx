@@ -16,6 +16,7 @@ interface SheetListProps<Item> extends SheetHeaderProps {
   items: readonly Item[];
   getKey: (item: Item) => string;
   renderItem: (item: Item, index: number) => ReactElement;
+  listHeader?: ReactElement;
   emptyView: ReactElement;
   footer?: ReactNode;
 }
@@ -27,6 +28,7 @@ export function SheetList<Item>({
   items,
   getKey,
   renderItem,
+  listHeader,
   emptyView,
   footer,
   ...headerProps
@@ -47,6 +49,7 @@ export function SheetList<Item>({
         data={items}
         keyExtractor={getKey}
         renderItem={({ item, index }) => renderItem(item, index)}
+        ListHeaderComponent={listHeader}
         ListEmptyComponent={emptyView}
         initialNumToRender={10}
         windowSize={2}

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/controls/AppText";
 import { IconButton } from "@/components/controls/IconButton";
 import { palette, sizes, spacing } from "@/theme/tokens";
+import { MAX_HEADER_FONT_SCALE } from "@/theme/typography";
 import { navigateBack } from "./navigation";
 
 /** The page background, clear of the status bar. */
@@ -55,7 +56,13 @@ export function HeaderBar({
       <View style={{ minWidth: sideWidth }}>{leading}</View>
       <View style={styles.title}>
         {title !== undefined && (
-          <AppText variant="heading" role="heading" align="center" numberOfLines={1}>
+          <AppText
+            variant="heading"
+            role="heading"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {title}
           </AppText>
         )}

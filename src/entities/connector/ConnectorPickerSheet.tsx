@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/controls/AppText";
 import { Button } from "@/components/controls/Button";
 import { ChoiceTile } from "@/components/controls/ChoiceTile";
@@ -9,25 +9,28 @@ import { Sheet } from "@/components/overlay/Sheet";
 import type { SheetHeaderProps } from "@/components/overlay/SheetHeader";
 import { SheetList } from "@/components/overlay/SheetList";
 import { EmptyView } from "@/components/screen/EmptyView";
+import { Note } from "@/components/screen/Note";
 import { useCatalogue } from "@/data/catalogueQuery";
 import { useLookups } from "@/data/lookups";
 import type { ConnectorDefinition, ConnectorKey } from "@/domain/connector/connector";
 import { findRecentConnectors } from "@/domain/connector/connectorUsage";
 import { rankConnectors } from "@/domain/search/connectorRanking";
 import { spacing } from "@/theme/tokens";
+import { LARGE_FONT_SCALE } from "@/theme/typography";
 import { ConnectorForm } from "./ConnectorForm";
 import { ConnectorGlyph } from "./ConnectorGlyph";
 import {
   buildPickerRows,
-  createGroupRows,
   getPickerSection,
+  listPickerGroups,
   listPickerSections,
-  PICKER_COLUMN_COUNT,
   type PickerRow,
 } from "./pickerRows";
 import { SectionChips } from "./SectionChips";
 
-interface ConnectorPickerProps extends Pick<SheetHeaderProps, "title" | "detail" | "subtitle"> {
+interface ConnectorPickerProps extends Pick<SheetHeaderProps, "title" | "detail"> {
+  /** A sentence above the connectors. */
+  hint?: string;
   /** "port" omits the connectors that no device has as a port. */
   target: "cable-end" | "port";
   selectedKey?: ConnectorKey;
@@ -35,6 +38,7 @@ interface ConnectorPickerProps extends Pick<SheetHeaderProps, "title" | "detail"
 }
 
 function ConnectorPicker({
+  hint,
   target,
   selectedKey,
   onSelect,
@@ -42,6 +46,7 @@ function ConnectorPicker({
 }: ConnectorPickerProps): ReactElement {
   const { cables } = useCatalogue();
   const { registry } = useLookups();
+  const columnCount = useWindowDimensions().fontScale > LARGE_FONT_SCALE ? 2 : 3;
   const [query, setQuery] = useState("");
   const [isCreating, setIsCreating] = useState(false);
   const [firstSection, setFirstSection] = useState(
@@ -52,9 +57,9 @@ function ConnectorPicker({
     target === "cable-end" || connector.isPortType;
   const connectors = registry.definitions.filter(isOffered);
   const hasQuery = query.trim() !== "";
-  const rows = hasQuery
-    ? createGroupRows("Best matches", rankConnectors(registry, query).filter(isOffered))
-    : buildPickerRows(connectors, findRecentConnectors(cables), firstSection);
+  const groups = hasQuery
+    ? [{ heading: "Best matches", connectors: rankConnectors(registry, query).filter(isOffered) }]
+    : listPickerGroups(connectors, findRecentConnectors(cables), firstSection);
 
   if (isCreating) {
     return (
@@ -77,7 +82,7 @@ function ConnectorPicker({
         )}
         <View style={styles.tiles}>
           {connectors.map(({ key, label }) => (
-            <View key={key} style={styles.cell}>
+            <View key={key} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
               <ChoiceTile
                 label={label}
                 isSelected={key === selectedKey}
@@ -109,7 +114,8 @@ function ConnectorPicker({
           )}
         </>
       }
-      items={rows}
+      items={buildPickerRows(groups, columnCount)}
+      listHeader={hint && !hasQuery ? <Note text={hint} /> : undefined}
       scrollResetKey={`${firstSection}/${query}`}
       getKey={(row) => row.key}
       renderItem={renderRow}
@@ -141,5 +147,5 @@ export function ConnectorPickerSheet({
 const styles = StyleSheet.create({
   heading: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   tiles: { flexDirection: "row", marginHorizontal: -spacing.xs },
-  cell: { width: `${100 / PICKER_COLUMN_COUNT}%`, padding: spacing.xs },
+  cell: { padding: spacing.xs },
 });

@@ -2,10 +2,8 @@ import type { ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
 import { Chip, ChipWrap } from "@/components/controls/Chip";
 import { ChipScroller } from "@/components/controls/ChipScroller";
+import { LARGE_FONT_SCALE } from "@/theme/typography";
 import { type PickerSection, SECTION_LABELS } from "./pickerRows";
-
-// With larger text, wrapped chips would leave no room for the connectors.
-const MAX_WRAPPING_FONT_SCALE = 1.3;
 
 interface SectionChipsProps {
   sections: readonly PickerSection[];
@@ -33,7 +31,8 @@ export function SectionChips({
     );
   }
 
-  return fontScale > MAX_WRAPPING_FONT_SCALE ? (
+  // With large text, wrapped chips would leave no room for the connectors.
+  return fontScale > LARGE_FONT_SCALE ? (
     <ChipScroller items={sections} getKey={String} renderChip={renderChip} />
   ) : (
     <ChipWrap>{sections.map(renderChip)}</ChipWrap>

@@ -1,5 +1,4 @@
 import { chunk } from "es-toolkit";
-import { groupItems } from "@/domain/collections";
 import {
   CONNECTOR_FAMILIES,
   CONNECTOR_FAMILY_LABELS,
@@ -9,8 +8,7 @@ import {
   isSocket,
 } from "@/domain/connector/connector";
 
-export const PICKER_COLUMN_COUNT = 3;
-const MAX_RECENT_COUNT = 2 * PICKER_COLUMN_COUNT;
+const MAX_RECENT_COUNT = 6;
 
 export type PickerSection = ConnectorFamily | "sockets";
 const PICKER_SECTIONS: readonly PickerSection[] = [...CONNECTOR_FAMILIES, "sockets"];
@@ -28,15 +26,19 @@ export interface PickerRow {
   connectors: ConnectorDefinition[];
 }
 
-export function createGroupRows(
-  heading: string,
-  connectors: readonly ConnectorDefinition[],
-): PickerRow[] {
-  return chunk(connectors, PICKER_COLUMN_COUNT).map((rowConnectors, index) => ({
-    key: `${heading}/${index}`,
-    heading: index === 0 ? heading : undefined,
-    connectors: rowConnectors,
-  }));
+export interface PickerGroup {
+  heading: string;
+  connectors: readonly ConnectorDefinition[];
+}
+
+export function buildPickerRows(groups: readonly PickerGroup[], columnCount: number): PickerRow[] {
+  return groups.flatMap(({ heading, connectors }) =>
+    chunk(connectors, columnCount).map((rowConnectors, index) => ({
+      key: `${heading}/${index}`,
+      heading: index === 0 ? heading : undefined,
+      connectors: rowConnectors,
+    })),
+  );
 }
 
 export function getPickerSection(connector: ConnectorDefinition): PickerSection {
@@ -50,29 +52,27 @@ export function listPickerSections(connectors: readonly ConnectorDefinition[]): 
 }
 
 /**
- * Lays out `connectors` by section, from `firstSection` round to the one before it, or else after
+ * Groups `connectors` by section, from `firstSection` round to the one before it, or else after
  * the recent ones. Unlike scrolling, this works while the sheet is still opening.
  */
-export function buildPickerRows(
+export function listPickerGroups(
   connectors: readonly ConnectorDefinition[],
   recentKeys: readonly ConnectorKey[],
   firstSection: PickerSection | null,
-): PickerRow[] {
-  const connectorsBySection = groupItems(connectors, getPickerSection);
+): PickerGroup[] {
   const startIndex = firstSection ? PICKER_SECTIONS.indexOf(firstSection) : 0;
-  const sectionRows = [
-    ...PICKER_SECTIONS.slice(startIndex),
-    ...PICKER_SECTIONS.slice(0, startIndex),
-  ].flatMap((section) =>
-    createGroupRows(SECTION_HEADINGS[section], connectorsBySection.get(section) ?? []),
-  );
-  if (firstSection) return sectionRows;
+  const sections = [...PICKER_SECTIONS.slice(startIndex), ...PICKER_SECTIONS.slice(0, startIndex)];
+  const groups = sections.map((section) => ({
+    heading: SECTION_HEADINGS[section],
+    connectors: connectors.filter((connector) => getPickerSection(connector) === section),
+  }));
+  if (firstSection) return groups;
 
   const recentConnectors = recentKeys.flatMap(
     (key) => connectors.find((connector) => connector.key === key) ?? [],
   );
   return [
-    ...createGroupRows("Recent", recentConnectors.slice(0, MAX_RECENT_COUNT)),
-    ...sectionRows,
+    { heading: "Recent", connectors: recentConnectors.slice(0, MAX_RECENT_COUNT) },
+    ...groups,
   ];
 }

@@ -79,6 +79,7 @@ export function LocationForm({
           options={LOCATION_KINDS}
           display={LOCATION_KIND_DISPLAY}
           columnCount={LOCATION_KINDS.length}
+          minCellWidth={59}
           value={kind.field.value}
           onChange={kind.field.onChange}
         />

@@ -91,6 +91,7 @@ export function DeviceForm({ device, onSaved = navigateBack }: DeviceFormProps):
           options={DEVICE_KINDS}
           display={DEVICE_KIND_DISPLAY}
           columnCount={5}
+          minCellWidth={66}
           value={kind.value}
           onChange={kind.onChange}
         />

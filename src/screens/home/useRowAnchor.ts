@@ -1,4 +1,5 @@
-import { type RefObject, useRef } from "react";
+import { useFocusEffect } from "expo-router";
+import { type RefObject, useCallback, useRef } from "react";
 import { type LayoutChangeEvent, useWindowDimensions } from "react-native";
 import type { SectionedListHandle } from "@/components/list/SectionedList";
 import { useTabContentHeight } from "@/components/screen/tabBar";
@@ -19,17 +20,27 @@ interface RowAnchor {
 export function useRowAnchor(): RowAnchor {
   const listRef = useRef<SectionedListHandle>(null);
   const headerHeight = useRef(0);
-  const isAnchored = useRef(false);
+  // The scroll offset at the last star, measured from the end of the header.
+  const anchorOffset = useRef<number>(null);
   const { fontScale } = useWindowDimensions();
   const minContentHeight = useTabContentHeight() + MAX_STRIP_HEIGHT * fontScale;
 
+  // A star that changed no height must not move the list when another screen changes it later.
+  useFocusEffect(
+    useCallback(() => {
+      anchorOffset.current = null;
+    }, []),
+  );
+
   function anchorRows(): void {
-    isAnchored.current = true;
+    anchorOffset.current = (listRef.current?.getScrollOffset() ?? 0) - headerHeight.current;
   }
 
   function onHeaderLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (isAnchored.current) listRef.current?.scrollBy(layout.height - headerHeight.current);
-    isAnchored.current = false;
+    if (anchorOffset.current !== null) {
+      listRef.current?.scrollToOffset(Math.max(anchorOffset.current + layout.height, 0));
+    }
+    anchorOffset.current = null;
     headerHeight.current = layout.height;
   }
 

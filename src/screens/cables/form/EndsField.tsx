@@ -54,7 +54,7 @@ export function EndsField({ control }: CableFieldProps): ReactElement {
               ? `${registry.getConnector(endA).label} to…`
               : undefined
           }
-          subtitle={
+          hint={
             activeEnd === "endA"
               ? "Start with the end that goes into the device. It sets the category."
               : undefined
