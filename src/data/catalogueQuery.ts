@@ -40,7 +40,7 @@ export function useCatalogueQuery(isSubscribed = true): UseQueryResult<Catalogue
   });
 }
 
-/** Returns the loaded catalogue. A screen in the background catches up when it regains focus. */
+/** Returns the loaded catalogue. A screen in the background is not subscribed to it. */
 export function useCatalogue(): Catalogue {
   return requireCatalogue(useCatalogueQuery(useIsFocused()).data);
 }

@@ -1,7 +1,13 @@
 import { screen } from "expo-router/testing-library";
 import { Platform } from "react-native";
 import { pressBackButton, swipeBack } from "../support/backNavigation";
-import { buildCable, buildConnector, buildDevice, buildLocation } from "../support/builders";
+import {
+  buildCable,
+  buildConnector,
+  buildDevice,
+  buildLocation,
+  buildRetiredCable,
+} from "../support/builders";
 import { createFilePicker } from "../support/files";
 import {
   chooseOption,
@@ -152,4 +158,16 @@ describe.each(["/cables", "/locations/unassigned"])("in selection mode on %s", (
 
     expectText("1 selected");
   });
+});
+
+it("closes a form that covers a screen in selection mode", async () => {
+  await renderApp("/cables", { cables: [buildRetiredCable()] });
+  await chooseOption(/^Retired/);
+  await pressButton("Select");
+  await chooseOption(/^Active/);
+  await pressButton("Add cable");
+
+  await pressBackButton();
+
+  expectText("0 selected");
 });

@@ -18,6 +18,7 @@ import {
   openTab,
   performRowAction,
   pressButton,
+  toggleCheckbox,
 } from "../support/interactions";
 import { renderApp, restartApp } from "../support/renderApp";
 
@@ -99,9 +100,10 @@ describe("a filter from Insights", () => {
     ).toEqual(["Remove filter Favourites", "Remove filter USB-C"]);
   });
 
-  it("does not overwrite the saved filters when the sheet is confirmed unchanged", async () => {
+  it("is refined without overwriting the saved filters", async () => {
     await pressButton(/^Filters/);
 
+    await toggleCheckbox("Category: HDMI");
     await pressButton(/^Show/);
 
     expect(repository.getSnapshot().settings.listFilters).toEqual(savedFilters);

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 import { Platform } from "react-native";
-import { advanceTime } from "./renderApp";
+import { advanceTime, expectNoRawText } from "./renderApp";
 
 type Name = string | RegExp;
 
@@ -8,6 +8,7 @@ type Name = string | RegExp;
 export async function flushUpdates() {
   await advanceTime();
   await advanceTime();
+  expectNoRawText();
 }
 
 async function pressControl(role: string, name: Name) {

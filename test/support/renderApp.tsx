@@ -49,6 +49,16 @@ export function createWrapper(services) {
   );
 }
 
+/** React Native reports such text as an error, but neither the test renderer nor a browser does. */
+function findTextOutsideText(node): string[] {
+  if (typeof node === "string") return [node];
+  return node.type === "Text" ? [] : (node.children ?? []).flatMap(findTextOutsideText);
+}
+
+export function expectNoRawText() {
+  expect([screen.toJSON() ?? []].flat().flatMap(findTextOutsideText)).toEqual([]);
+}
+
 // Every test that opened a catalogue also checks that the cache equals storage.
 afterEach(async () => {
   const { client, services } = renderedApp ?? {};
@@ -72,6 +82,7 @@ export async function renderApp(
   await waitFor(() => expect(screen.queryByLabelText("Opening Coilbox")).toBeNull());
   await advanceTime();
   await advanceTime();
+  expectNoRawText();
   return { repository, services };
 }
 

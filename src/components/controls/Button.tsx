@@ -47,7 +47,7 @@ export function Button({
         {icon && <Icon name={icon} tone={TONES[appearance]} />}
         <AppText variant="button" tone={TONES[appearance]} align="center">
           {label}
-        </AppText>{" "}
+        </AppText>
       </View>
       {isBusy && (
         <ActivityIndicator

@@ -39,8 +39,8 @@ export function SegmentedControl<Value extends string>({
               </AppText>
             </View>
           </Touchable>
-        ))}{" "}
-      </View>{" "}
+        ))}
+      </View>
     </RadioGroup>
   );
 }

@@ -1,11 +1,13 @@
+import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { BackHandler } from "react-native";
 
-/** Handles Android's back button while the caller is mounted. The caller mounted last goes first. */
+/** Handles Android's back button while the caller's screen has focus. The caller mounted last goes first. */
 export function useBackButton(onBack: () => void): void {
+  const isFocused = useIsFocused();
   const handleBack = useEffectEvent(() => {
-    onBack();
-    return true;
+    if (isFocused) onBack();
+    return isFocused;
   });
 
   useEffect(() => {

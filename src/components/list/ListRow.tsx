@@ -95,7 +95,7 @@ export function ListRow({
             <AppText variant="rowTitle" tone={isSelected ? "accent" : "primary"}>
               {title}
             </AppText>
-            {badge}{" "}
+            {badge}
           </View>
           {detail !== "" && (
             <AppText variant="caption" tone="secondary" numberOfLines={1}>

@@ -5,29 +5,28 @@ import {
   isSocket,
 } from "@/domain/connector/connector";
 import type { ConnectorRegistry } from "@/domain/connector/connectorRegistry";
-import { getConnectorNames } from "./connectorNames";
+import { getConnectorNames, getConnectorTexts, SOCKET_WORD } from "./connectorNames";
 import { parseQueryLength, type QueryLength } from "./queryLength";
 import { splitSignificantWords } from "./searchText";
 import { createPhraseMatcher } from "./textMatchers";
 
 type ConnectorKeys = ReadonlySet<ConnectorKey>;
 
-type PartMeaning =
+type PartValue =
   | { type: "connector"; keys: ConnectorKeys }
   | { type: "pair"; firstKeys: ConnectorKeys; secondKeys: ConnectorKeys }
   | { type: "length"; length: QueryLength }
+  | { type: "number" }
   | { type: "word" };
 
 /** `text` is the part as it was typed, normalized and without its gaps. */
-export type QueryPart = PartMeaning & { text: string };
+export type QueryPart = PartValue & { text: string };
 
-/** A meaning of the first `wordCount` words of the rest of a query. */
-type Reading = PartMeaning & { wordCount: number };
+/** The part that the first `wordCount` of the remaining words form. */
+type ParsedPart = PartValue & { wordCount: number };
 
 const MAX_NAME_WORD_COUNT = 6;
 const PAIR_WORD = "to";
-const ADAPTER_WORD = /^(adapt[eo]r|dongle)s?$/;
-
 /** Returns the keys of `connectors` and of the sockets that take them. */
 function includeSockets(
   connectors: readonly ConnectorDefinition[],
@@ -43,11 +42,13 @@ function findEndConnectors(
   words: readonly string[],
   registry: ConnectorRegistry,
 ): ConnectorDefinition[] {
-  const { findByName, getNameText } = getConnectorNames(registry);
-  const namedConnectors = findByName(words);
+  const namedConnectors = getConnectorNames(registry).findByName(words);
   if (namedConnectors.length > 0) return namedConnectors;
   const matchesPhrase = createPhraseMatcher(words.join(""));
-  return registry.definitions.filter((connector) => matchesPhrase(getNameText(connector)));
+  const findByText = (field: "label" | "aliases"): ConnectorDefinition[] =>
+    registry.definitions.filter((connector) => matchesPhrase(getConnectorTexts(connector)[field]));
+  const labelMatches = findByText("label");
+  return labelMatches.length > 0 ? labelMatches : findByText("aliases");
 }
 
 /** Finds the longest run at the start of `words` for which `findConnectors` has a result. */
@@ -62,7 +63,7 @@ function findLongestName(
   return undefined;
 }
 
-function readPair(words: readonly string[], registry: ConnectorRegistry): Reading | undefined {
+function parsePair(words: readonly string[], registry: ConnectorRegistry): ParsedPart | undefined {
   const pairWordIndex = words.indexOf(PAIR_WORD);
   if (pairWordIndex < 1 || pairWordIndex > MAX_NAME_WORD_COUNT) return undefined;
   const firstConnectors = findEndConnectors(words.slice(0, pairWordIndex), registry);
@@ -81,8 +82,11 @@ function readPair(words: readonly string[], registry: ConnectorRegistry): Readin
   );
 }
 
-function readConnector(words: readonly string[], registry: ConnectorRegistry): Reading | undefined {
-  const name = ADAPTER_WORD.test(words[0] ?? "")
+function parseConnector(
+  words: readonly string[],
+  registry: ConnectorRegistry,
+): ParsedPart | undefined {
+  const name = SOCKET_WORD.test(words[0] ?? "")
     ? { connectors: registry.definitions.filter(isSocket), wordCount: 1 }
     : findLongestName(words, getConnectorNames(registry).findByName);
   return (
@@ -94,12 +98,17 @@ function readConnector(words: readonly string[], registry: ConnectorRegistry): R
   );
 }
 
-function readLength(words: readonly string[]): Reading | undefined {
+function parseLengthPart(words: readonly string[]): ParsedPart | undefined {
   for (const wordCount of [1, 2]) {
     const length = parseQueryLength(words.slice(0, wordCount));
     if (length) return { type: "length", length, wordCount };
   }
   return undefined;
+}
+
+/** Beside another word, as in "drawer 1", a number does not match inside a longer one. */
+function parseWord([word = ""]: readonly string[], queryWordCount: number): ParsedPart {
+  return { type: queryWordCount > 1 && /^\d+$/.test(word) ? "number" : "word", wordCount: 1 };
 }
 
 /** Returns the distinct parts of `query`, all of which a cable must match. */
@@ -109,10 +118,13 @@ export function parseCableQuery(query: string, registry: ConnectorRegistry): Que
 
   for (let index = 0; index < words.length;) {
     const nextWords = words.slice(index, index + 2 * MAX_NAME_WORD_COUNT + 1);
-    const { wordCount, ...meaning }: Reading = readPair(nextWords, registry) ??
-      readConnector(nextWords, registry) ??
-      readLength(nextWords) ?? { type: "word", wordCount: 1 };
-    parts.push({ ...meaning, text: nextWords.slice(0, wordCount).join("") });
+    const { wordCount, ...value }: ParsedPart =
+      parsePair(nextWords, registry) ??
+      parseConnector(nextWords, registry) ??
+      parseLengthPart(nextWords) ??
+      parseWord(nextWords, words.length);
+    const text = nextWords.slice(0, wordCount).join("");
+    parts.push({ ...value, text: SOCKET_WORD.test(text) ? text.replace(/s$/, "") : text });
     index += wordCount;
   }
 

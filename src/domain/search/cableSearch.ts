@@ -30,6 +30,8 @@ function createPartMatcher(part: QueryPart, getText: GetSearchText): CableMatche
 
   const matchesPhrase = createPhraseMatcher(part.text);
   switch (part.type) {
+    case "number":
+      return (cable) => matchesPhrase(getText(cable));
     case "connector":
       return (cable) =>
         part.keys.has(cable.endA) || part.keys.has(cable.endB) || matchesPhrase(getText(cable));
@@ -108,7 +110,12 @@ export function createCableSearch(
       if (parts.length === 0) return findLiteralText(cables, normalizeSearchText(query).trim());
 
       let result = findCandidates(cables, parts);
-      for (const part of parts) result = result.filter(createPartMatcher(part, getText));
+      const name = query.trim();
+      for (const part of parts) {
+        const matchesPart = createPartMatcher(part, getText);
+        // A name can read as a pair that neither the cable's ends nor its text spell.
+        result = result.filter((cable) => matchesPart(cable) || cable.name === name);
+      }
       return result;
     },
   };

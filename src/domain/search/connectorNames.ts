@@ -1,15 +1,25 @@
+import { uniq } from "es-toolkit";
 import { groupItems, memoizeByReference } from "@/domain/collections";
-import type { ConnectorDefinition } from "@/domain/connector/connector";
+import { CONNECTOR_FAMILY_LABELS, type ConnectorDefinition } from "@/domain/connector/connector";
 import type { ConnectorRegistry } from "@/domain/connector/connectorRegistry";
-import { createSearchText, type SearchText, splitSignificantWords } from "./searchText";
+import { createSearchText, splitSignificantWords, splitWords } from "./searchText";
 import { listSingulars } from "./textMatchers";
 
 export interface ConnectorNames {
   /** Returns the connectors whose label or alias is `words`, in the singular or the plural. */
   findByName: (words: readonly string[]) => ConnectorDefinition[];
-  /** Returns the label and the aliases of `connector`. */
-  getNameText: (connector: ConnectorDefinition) => SearchText;
 }
+
+/** A word that asks for a socket end. */
+export const SOCKET_WORD = /^(adapt[eo]r|dongle|socket|female)s?$/;
+
+export const getConnectorTexts = memoizeByReference(
+  ({ label, aliases, pickerKeywords, family }: ConnectorDefinition) => ({
+    label: createSearchText([label]),
+    aliases: createSearchText(aliases),
+    keywords: createSearchText([...pickerKeywords, CONNECTOR_FAMILY_LABELS[family]]),
+  }),
+);
 
 export function listNames({ label, aliases }: ConnectorDefinition): string[] {
   return [label, ...aliases];
@@ -19,10 +29,12 @@ export function listNames({ label, aliases }: ConnectorDefinition): string[] {
 export const getConnectorNames = memoizeByReference(
   (registry: ConnectorRegistry): ConnectorNames => {
     const entries = registry.definitions.flatMap((connector) =>
-      listNames(connector).map((name) => ({
-        connector,
-        spelling: splitSignificantWords(name).join(""),
-      })),
+      listNames(connector).flatMap((name) =>
+        uniq([splitWords(name).join(""), splitSignificantWords(name).join("")]).map((spelling) => ({
+          connector,
+          spelling,
+        })),
+      ),
     );
     const entriesBySpelling = groupItems(entries, (entry) => entry.spelling);
 
@@ -33,7 +45,6 @@ export const getConnectorNames = memoizeByReference(
           .flatMap((form) => entriesBySpelling.get(form) ?? [])
           .map((entry) => entry.connector);
       },
-      getNameText: memoizeByReference((connector) => createSearchText(listNames(connector))),
     };
   },
 );

@@ -1,47 +1,47 @@
-import { orderBy, sum, uniq } from "es-toolkit";
-import { memoizeByReference } from "@/domain/collections";
-import {
-  CONNECTOR_FAMILY_LABELS,
-  type ConnectorDefinition,
-  isSocket,
-} from "@/domain/connector/connector";
+import { orderBy, partition, sum, uniq } from "es-toolkit";
+import { type ConnectorDefinition, isSocket } from "@/domain/connector/connector";
 import type { ConnectorRegistry } from "@/domain/connector/connectorRegistry";
-import { type ConnectorNames, getConnectorNames } from "./connectorNames";
-import { createSearchText, splitSignificantWords } from "./searchText";
+import { getConnectorNames, getConnectorTexts, SOCKET_WORD } from "./connectorNames";
+import { splitSignificantWords } from "./searchText";
 import { createPhraseMatcher, createPrefixMatcher } from "./textMatchers";
 
-const SOCKET_WORD = /^(socket|female|adapt[eo]r|dongle|extension)s?$/;
 // "hdmi2.1" is the word "hdmi" followed by a version.
-const ATTACHED_VERSION = /(?<=[a-z]{2})\d+\.\d+$|(?<=\d)['"]+$/;
+const ATTACHED_VERSION = /(?<=[a-z]{2})\d+\.\d+$/;
 
-const getKeywordText = memoizeByReference(({ pickerKeywords, family }: ConnectorDefinition) =>
-  createSearchText([...pickerKeywords, CONNECTOR_FAMILY_LABELS[family]]),
-);
+function asksForSocket(word: string): boolean {
+  return SOCKET_WORD.test(word) || word.startsWith("extension");
+}
 
-/** Scores 3 for a whole word of a name, 2 for a whole keyword, and 1 for the start of either. */
+/** Scores 4 for a whole word of the label, 3 of an alias, 2 of a keyword, and 1 for a prefix. */
 function createWordScorer(
   word: string,
-  names: ConnectorNames,
+  wordCount: number,
 ): (connector: ConnectorDefinition) => number {
   const matchesWhole = createPhraseMatcher(word);
   const matchesStart = createPrefixMatcher(word);
+  // Beside another word, a single letter is a type, as in "usb 2.0 b".
+  const canBePrefix = word.length > 1 || wordCount === 1;
 
   return (connector) => {
-    const texts = [names.getNameText(connector), getKeywordText(connector)] as const;
-    if (matchesWhole(texts[0])) return 3;
-    if (matchesWhole(texts[1])) return 2;
-    return texts.some(matchesStart) ? 1 : 0;
+    const { label, aliases, keywords } = getConnectorTexts(connector);
+    if (matchesWhole(label)) return 4;
+    if (matchesWhole(aliases)) return 3;
+    if (matchesWhole(keywords)) return 2;
+    return canBePrefix && [label, aliases, keywords].some(matchesStart) ? 1 : 0;
   };
 }
 
 /** Returns the connectors of `registry` that match at least one word of `query`, the best first. */
 export function rankConnectors(registry: ConnectorRegistry, query: string): ConnectorDefinition[] {
-  const names = getConnectorNames(registry);
   const words = splitSignificantWords(query);
-  const exactMatches = names.findByName(words);
-  const prefersSockets = words.some((word) => SOCKET_WORD.test(word));
-  const scorers = uniq(words).map((word) =>
-    createWordScorer(word.replace(ATTACHED_VERSION, ""), names),
+  const spelling = words.join("");
+  const exactMatches = getConnectorNames(registry).findByName(words);
+  // In "xlr female", the socket word must not outweigh the word that names the connector.
+  const [socketWords, otherWords] = partition(uniq(words), asksForSocket);
+  const prefersSockets = socketWords.length > 0;
+  const scoredWords = otherWords.length > 0 ? otherWords : socketWords;
+  const scorers = scoredWords.map((word) =>
+    createWordScorer(word.replace(ATTACHED_VERSION, ""), words.length),
   );
 
   const candidates = registry.definitions.map((connector) => {
@@ -49,17 +49,19 @@ export function rankConnectors(registry: ConnectorRegistry, query: string): Conn
     return {
       connector,
       isExact: exactMatches.includes(connector),
-      isKeyword: connector.pickerKeywords.includes(words.join(" ")),
+      isKeyword: connector.pickerKeywords.some(
+        (keyword) => keyword.replaceAll(" ", "") === spelling,
+      ),
       wordCount: scores.filter((score) => score > 0).length,
       isPreferredType: isSocket(connector) === prefersSockets,
-      // In "iphone charger" or "hdmi type a", the first word is the one that names the connector.
+      // In "iphone charger", the first word is the one that names the connector.
       matchesFirstWord: scores[0] !== 0,
       totalScore: sum(scores),
     };
   });
 
   return orderBy(
-    candidates.filter(({ isExact, wordCount }) => isExact || wordCount > 0),
+    candidates.filter(({ isExact, isKeyword, wordCount }) => isExact || isKeyword || wordCount > 0),
     ["isExact", "isKeyword", "wordCount", "isPreferredType", "matchesFirstWord", "totalScore"],
     ["desc"],
   ).map(({ connector }) => connector);

@@ -12,11 +12,14 @@ const MAX_WORD_LENGTH = 100;
 // What may be added or left out between two words.
 export const GAP = "[ \\t()-]";
 const GAPS = new RegExp(`${GAP}+`, "g");
-// A comma between digits is part of a number.
-const WORD_SEPARATORS = /[\s();-]+|(?<!\d),|,(?!\d)/;
+// A comma or a slash between digits is part of a number, and a length may follow a word directly.
+const WORD_SEPARATORS = /[\s();-]+|(?<!\d)[,/]|[,/](?!\d)|(?<=[a-z])(?=\d[\d.,]*(?:c?m|ft)\b)/;
+// "cat-6" is one word, so that its number cannot match elsewhere.
+const HYPHEN_BEFORE_NUMBER = /(?<=[a-z])-(?=\d+(\s|$))/g;
+const ARROWS = /[→↔>]/g;
 // After a digit, a quote is a unit of length.
-const SURROUNDING_QUOTES = /^['"]+|(?<![\d'"])['"]+$/g;
-const OPTIONAL_WORDS = /^((cable|lead|cord)s?|male)$/;
+const SURROUNDING_PUNCTUATION = /^['"]+|(?<![\d'"])['"]+$|(?<=\w)[.?!:]+$/g;
+const OPTIONAL_WORDS = /^((cable|lead|cord)s?|male|[&+])$/;
 
 export function createSearchText(fields: readonly string[]): SearchText {
   const normalized = normalizeSearchText(uniq(fields).join("\n"));
@@ -26,8 +29,10 @@ export function createSearchText(fields: readonly string[]): SearchText {
 /** Returns the normalized words of `text`. Each is literal text, never a pattern. */
 export function splitWords(text: string): string[] {
   return normalizeSearchText(text)
+    .replace(ARROWS, " to ")
+    .replace(HYPHEN_BEFORE_NUMBER, "")
     .split(WORD_SEPARATORS)
-    .map((word) => word.slice(0, MAX_WORD_LENGTH).replace(SURROUNDING_QUOTES, ""))
+    .map((word) => word.slice(0, MAX_WORD_LENGTH).replace(SURROUNDING_PUNCTUATION, ""))
     .filter(Boolean);
 }
 

@@ -7,7 +7,7 @@ it("finds the same texts as testing each one does", () => {
   fc.assert(
     fc.property(
       fc.array(fc.string({ unit })),
-      fc.string({ unit, minLength: 1, maxLength: 3 }),
+      fc.string({ unit, maxLength: 3 }),
       (texts, substring) => {
         const expectedIndexes = [...texts.keys()].filter((index) =>
           texts[index].includes(substring),

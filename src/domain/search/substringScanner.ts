@@ -3,7 +3,7 @@ export type SubstringScanner = (substring: string) => number[];
 
 /**
  * Scans `texts` as one string, which is several times faster than testing each. A `substring` must
- * be non-empty and hold no line break.
+ * hold no line break.
  */
 export function createSubstringScanner(texts: readonly string[]): SubstringScanner {
   const joinedText = texts.join("\n");
@@ -14,7 +14,7 @@ export function createSubstringScanner(texts: readonly string[]): SubstringScann
     const indexes: number[] = [];
     let index = 0;
     let offset = joinedText.indexOf(substring);
-    while (offset >= 0) {
+    while (offset >= 0 && indexes.length < texts.length) {
       while ((endOffsets[index] as number) <= offset) index++;
       indexes.push(index);
       offset = joinedText.indexOf(substring, endOffsets[index]);

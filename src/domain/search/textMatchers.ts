@@ -9,6 +9,7 @@ const LETTER = "[a-z\\u00c0-\\u1fff]";
 const SPELLING_VARIANTS = [
   ["grey", "gray"],
   ["adapter", "adaptor"],
+  [",", "."],
 ] as const;
 
 function listSpellings(word: string): string[] {
@@ -41,7 +42,7 @@ function getStartPattern(word: string): string {
 }
 
 function getEndPattern(word: string): string {
-  if (/\d$/.test(word)) return "(?![.,]?\\d)";
+  if (/\d$/.test(word)) return "(?!\\d)";
   return new RegExp(`${LETTER}$`).test(word) ? `s?(?!${LETTER})` : "";
 }
 
@@ -74,7 +75,7 @@ function listForms(word: string): string[] {
 
 /** Matches whole words that spell `phrase`, however they are spaced or hyphenated. */
 export function createPhraseMatcher(phrase: string): TextMatcher {
-  return createMatcher(phrase, listForms(phrase).map(getWholeWordsPattern));
+  return createMatcher(phrase, listSpellings(phrase).map(getWholeWordsPattern));
 }
 
 /** Matches text in which `word` starts at the start of a word. */

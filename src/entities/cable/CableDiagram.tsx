@@ -106,7 +106,7 @@ export function CableDiagram({
           <View style={styles.loopSpacer} />
           <View style={styles.caption}>{caption}</View>
         </View>
-        {renderEnd("endB")}{" "}
+        {renderEnd("endB")}
       </View>
       {footer}
     </Card>

@@ -1,3 +1,4 @@
+import { partition } from "es-toolkit";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/controls/AppText";
@@ -55,7 +56,11 @@ function ConnectorPicker({
 
   const isOffered = (connector: ConnectorDefinition): boolean =>
     target === "cable-end" || connector.isPortType;
-  const connectors = registry.definitions.filter(isOffered);
+  // The current choice leads its section, so that it is in view on any phone.
+  const connectors = partition(
+    registry.definitions.filter(isOffered),
+    ({ key }) => key === selectedKey,
+  ).flat();
   const hasQuery = query.trim() !== "";
   const groups = hasQuery
     ? [{ heading: "Best matches", connectors: rankConnectors(registry, query).filter(isOffered) }]

@@ -48,7 +48,17 @@ export const DEVICE_KIND_DISPLAY: Record<DeviceKind, DeviceKindDisplay> = {
     groupTitle: "Screens",
     icon: "tv-outline",
     hint: "A TV, monitor or projector.",
-    suggestedPorts: ["hdmi", "displayport", "usb-c", "usb-a", "vga", "toslink", "rj45", "iec-c13"],
+    suggestedPorts: [
+      "hdmi",
+      "displayport",
+      "usb-c",
+      "usb-a",
+      "vga",
+      "toslink",
+      "audio-3-5mm",
+      "rj45",
+      "iec-c13",
+    ],
   },
   console: {
     label: "Console",

@@ -25,11 +25,11 @@ export function CompatibilityScreen(): ReactElement {
   const deviceId = useRouteParam("deviceId");
   const otherDeviceId = useRouteParam("otherDeviceId");
   const cableId = useRouteParam("cableId");
-  // The mode is a parameter too, so that returning to this screen with another question resets it.
+  // The mode is a parameter too, so that returning to this screen with other parameters resets it.
   const modeParam = useRouteParam("mode") ?? (cableId === undefined ? "device" : "cable");
   const mode: Mode = modeParam === "cable" ? "cable" : "device";
-  // A record that has been deleted counts as not chosen.
 
+  // A record that has been deleted counts as not chosen.
   const firstDevice = findRecord(devices, deviceId);
   const otherDevice = findRecord(devices, otherDeviceId);
   const cable = findRecord(cables, cableId);

@@ -50,7 +50,7 @@ function CableOverview({
   activeCables: readonly Cable[];
   deviceCount: number;
 }): ReactElement {
-  const { listRef, anchorRows, onHeaderLayout, minContentHeight } = useRowAnchor();
+  const { listRef, anchorRows, handleHeaderLayout, minContentHeight } = useRowAnchor();
   const favourites = activeCables.filter((cable) => cable.favourite);
   const sections = summarizeCategories(activeCables, CABLES_PER_CATEGORY).map((summary) => ({
     key: summary.category,
@@ -59,7 +59,7 @@ function CableOverview({
   }));
 
   const header = (
-    <View onLayout={onHeaderLayout}>
+    <View onLayout={handleHeaderLayout}>
       <RowCard>
         <MenuRow
           icon="git-compare-outline"

@@ -11,12 +11,12 @@ interface RowAnchor {
   listRef: RefObject<SectionedListHandle | null>;
   /** Makes the next change in the header's height scroll the list by the same distance. */
   anchorRows: () => void;
-  onHeaderLayout: (event: LayoutChangeEvent) => void;
+  handleHeaderLayout: (event: LayoutChangeEvent) => void;
   /** Lets even a short list scroll by the height of the Favourites strip. */
   minContentHeight: number;
 }
 
-/** Keeps a row under the finger when its star adds or removes the Favourites strip above it. */
+/** Keeps a row at the touch position when its star adds or removes the Favourites strip above it. */
 export function useRowAnchor(): RowAnchor {
   const listRef = useRef<SectionedListHandle>(null);
   const headerHeight = useRef(0);
@@ -36,7 +36,7 @@ export function useRowAnchor(): RowAnchor {
     anchorOffset.current = (listRef.current?.getScrollOffset() ?? 0) - headerHeight.current;
   }
 
-  function onHeaderLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+  function handleHeaderLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (anchorOffset.current !== null) {
       listRef.current?.scrollToOffset(Math.max(anchorOffset.current + layout.height, 0));
     }
@@ -44,5 +44,5 @@ export function useRowAnchor(): RowAnchor {
     headerHeight.current = layout.height;
   }
 
-  return { listRef, anchorRows, onHeaderLayout, minContentHeight };
+  return { listRef, anchorRows, handleHeaderLayout, minContentHeight };
 }

@@ -51,8 +51,8 @@ export function TotalsCard({ statistics }: { statistics: CableStatistics }): Rea
         <View style={styles.total}>
           <AppText variant="figure">{amount}</AppText>
           <AppText variant="title" tone="muted">
-            {unit}{" "}
-          </AppText>{" "}
+            {unit}
+          </AppText>
         </View>
         {unmeasuredText && (
           <AppText variant="caption" tone="muted">

@@ -28,7 +28,7 @@ function MoveHerePicker({ location, onClose }: MoveHereSheetProps): ReactElement
   const { createMoveAction } = useCableActions(selectedCables, onClose);
   const { isBusy, runAction } = useSubmitLock();
   const isEmpty = selectedCables.length === 0;
-  useSheetCloseGuard({ isDirty: !isEmpty, isBusy });
+  useSheetCloseGuard({ isDirty: (selectedIds?.size ?? 0) > 0, isBusy });
 
   return (
     <SearchableSheetList

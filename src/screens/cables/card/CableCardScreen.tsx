@@ -72,7 +72,7 @@ function CableCard({ cable, devices }: { cable: Cable; devices: readonly Device[
             <AppText variant="label" tone="muted" align="center" style={styles.length}>
               {cable.lengthCm === null
                 ? NOT_MEASURED_LABEL
-                : formatDetailedLength(cable.lengthCm, unitSystem)}{" "}
+                : formatDetailedLength(cable.lengthCm, unitSystem)}
             </AppText>
           }
           footer={<LocationLink locationId={cable.locationId} />}

@@ -82,7 +82,7 @@ export function CableForm({
     }));
   }
 
-  function startAnother(): void {
+  function startNextForm(): void {
     const { locationId, length } = form.getValues();
     Keyboard.dismiss();
     onAddAnother?.({
@@ -112,7 +112,7 @@ export function CableForm({
         <Button
           variant="secondary"
           label="Save and add another"
-          onPress={() => saveForm(startAnother)}
+          onPress={() => saveForm(startNextForm)}
         />
       )}
       <Button

@@ -55,8 +55,8 @@ export function ColourField({ control }: CableFieldProps): ReactElement {
             isSelected={isFreeText}
             onPress={selectFreeText}
           />
-        </View>{" "}
-      </RadioGroup>{" "}
+        </View>
+      </RadioGroup>
       {isFreeText && (
         <TextField
           control={control}

@@ -77,7 +77,7 @@ function FilterForm({ matches, listFilters, onClose }: FilterSheetProps): ReactE
       disabled={!parsedRange.isValid}
       isBusy={isBusy}
       onPress={() =>
-        runAction({ perform: () => listFilters.saveFilters(filters), close: closeSheet })
+        runAction({ perform: () => listFilters.applyFilters(filters), close: closeSheet })
       }
     />
   );

@@ -24,7 +24,7 @@ export function NoResultsView({ cables, matches, listFilters }: NoResultsViewPro
   const hiddenMatches = findHiddenMatches(matches ?? [], status, listFilters.filters, lookups);
 
   async function clearFilters(): Promise<void> {
-    if ((await listFilters.saveFilters({})) !== null) updateList({ query: "" });
+    if ((await listFilters.applyFilters({})) !== null) updateList({ query: "" });
   }
 
   if (hiddenMatches.length > 0 || cables.some((cable) => cable.status === status)) {

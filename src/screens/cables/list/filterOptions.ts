@@ -1,3 +1,4 @@
+import { uniq } from "es-toolkit";
 import type { CableFilters } from "@/domain/cable/cableFilters";
 import { CATEGORIES } from "@/domain/cable/category";
 import type { CatalogueRecords } from "@/domain/catalogue";
@@ -23,7 +24,7 @@ export function listFilterOptions(
     categories: CATEGORIES.filter(
       (category) => usedCategories.has(category) || categories.includes(category),
     ),
-    connectors: [...new Set([...connectors, ...usedConnectors])],
-    locationIds: [...new Set([...locationIds, null, ...allLocationIds])],
+    connectors: uniq([...connectors, ...usedConnectors]),
+    locationIds: uniq([...locationIds, null, ...allLocationIds]),
   };
 }

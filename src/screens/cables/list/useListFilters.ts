@@ -7,8 +7,9 @@ import { useCableListState, useUpdateCableList } from "@/entities/cable/cableLis
 export interface ListFilters {
   /** The temporary filters while there are any, and otherwise the saved ones. */
   filters: CableFilters;
-  /** Saves `filters` in place of both kinds. Resolves to null after a reported failure. */
-  saveFilters: Mutate<CableFilters, void>;
+  /** Replaces `filters`, and so never the saved ones while temporary ones hide them. */
+  applyFilters: Mutate<CableFilters, void>;
+  /** Removing the last temporary filter brings back the saved ones. */
   removeFilter: (removeFrom: (filters: CableFilters) => CableFilters) => void;
 }
 
@@ -20,16 +21,17 @@ export function useListFilters(savedFilters: CableFilters): ListFilters {
 
   return {
     filters,
-    async saveFilters(listFilters) {
-      if (isEqual(listFilters, filters)) return;
-      // Clearing temporary filters is no reason to lose the saved ones.
-      if (temporaryFilters && isEqual(listFilters, {})) return updateList({ temporaryFilters: {} });
-      if ((await updateSettings({ listFilters })) === null) return null;
-      updateList({ temporaryFilters: null });
+    async applyFilters(listFilters) {
+      if (temporaryFilters) return updateList({ temporaryFilters: listFilters });
+      return updateSettings({ listFilters });
     },
     removeFilter(removeFrom) {
-      if (temporaryFilters) updateList({ temporaryFilters: null });
-      else updateSettings(({ listFilters }) => ({ listFilters: removeFrom(listFilters) }));
+      if (temporaryFilters) {
+        const remainingFilters = removeFrom(temporaryFilters);
+        updateList({ temporaryFilters: isEqual(remainingFilters, {}) ? null : remainingFilters });
+      } else {
+        updateSettings(({ listFilters }) => ({ listFilters: removeFrom(listFilters) }));
+      }
     },
   };
 }
