@@ -14,6 +14,8 @@ import { createPhraseMatcher, createWordMatcher, getStem } from "./textMatchers"
 export interface CableSearch {
   /** Builds the search text of `cables` ahead of a search. `searchCables` does not depend on it. */
   indexCables: (cables: readonly Cable[]) => void;
+  /** Joins the search text of exactly `cables` ahead of a search of that array. */
+  indexList: (cables: readonly Cable[]) => void;
   /** Returns the `cables` that match every part of `query`, in their given order. */
   searchCables: (cables: readonly Cable[], query: string) => readonly Cable[];
 }
@@ -104,6 +106,7 @@ export function createCableSearch(
     indexCables(cables) {
       for (const cable of cables) getText(cable);
     },
+    indexList: getScanner,
     searchCables(cables, query) {
       if (query.trim() === "") return cables;
       const parts = parseCableQuery(query, registry);

@@ -26,8 +26,8 @@ export function useCableSearch(cables: readonly Cable[], query: string): CableSe
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
     function scheduleChunk(startIndex: number): void {
-      if (startIndex >= cables.length) return;
       timer = setTimeout(() => {
+        if (startIndex >= cables.length) return search.indexList(cables);
         search.indexCables(cables.slice(startIndex, startIndex + INDEX_CHUNK_SIZE));
         scheduleChunk(startIndex + INDEX_CHUNK_SIZE);
       }, 0);
