@@ -15,10 +15,16 @@ import { sizes, spacing } from "@/theme/tokens";
 
 const CARD_WIDTH = 148;
 
-const FavouriteCard = memo(function FavouriteCard({ cable }: { cable: Cable }): ReactElement {
+const FavouriteCard = memo(function FavouriteCard({
+  cable,
+  width,
+}: {
+  cable: Cable;
+  width: number;
+}): ReactElement {
   const lookups = useLookups();
   const openCableCard = useOpenCableCard();
-  const width = CARD_WIDTH * Math.min(useWindowDimensions().fontScale, 1.6);
+
   return (
     <Touchable
       testID="list-row"
@@ -46,6 +52,9 @@ const FavouriteCard = memo(function FavouriteCard({ cable }: { cable: Cable }): 
 });
 
 export function FavouritesStrip({ cables }: { cables: readonly Cable[] }): ReactElement {
+  const width = CARD_WIDTH * Math.min(useWindowDimensions().fontScale, 1.6);
+  const stride = width + spacing.sm;
+
   return (
     <View>
       <SectionHeader title="Favourites" />
@@ -53,7 +62,13 @@ export function FavouritesStrip({ cables }: { cables: readonly Cable[] }): React
         horizontal
         data={cables}
         keyExtractor={(cable) => cable.id}
-        renderItem={({ item }) => <FavouriteCard cable={item} />}
+        renderItem={({ item }) => <FavouriteCard cable={item} width={width} />}
+        // Cards that are measured while Home is hidden can be 0 wide, and the list would mount them all.
+        getItemLayout={(_cables, index) => ({
+          length: stride,
+          offset: sizes.gutter + stride * index,
+          index,
+        })}
         initialNumToRender={4}
         windowSize={3}
         showsHorizontalScrollIndicator={false}
